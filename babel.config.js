@@ -1,0 +1,10 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    // zod uses `export * as`.
+    '@babel/plugin-transform-export-namespace-from',
+    // Bundles the SQL migrations as strings.
+    ['inline-import', {extensions: ['.sql']}],
+    'react-native-worklets/plugin',
+  ],
+};

@@ -1,0 +1,43 @@
+"""Steps shared by the commands that load a dataset."""
+
+from collections.abc import Iterable, Iterator
+from contextlib import contextmanager
+from itertools import islice
+from typing import TypeVar
+
+from django.db import models, transaction
+from tqdm import tqdm
+
+from core.models import Dataset
+
+BATCH_ROW_COUNT = 5000
+
+ModelT = TypeVar("ModelT", bound=models.Model)
+
+
+def is_dataset_current(name: Dataset.Name, checksum: str) -> bool:
+    return Dataset.objects.filter(name=name, checksum=checksum).exists()
+
+
+@contextmanager
+def replace_dataset(name: Dataset.Name, checksum: str) -> Iterator[None]:
+    """Run the block in one transaction, so that readers see the old rows until it succeeds."""
+    with transaction.atomic():
+        # Written first: the row lock serializes concurrent loads of the same dataset.
+        Dataset.objects.update_or_create(name=name, defaults={"checksum": checksum})
+        yield
+
+
+def insert_rows(
+    manager: models.Manager[ModelT], rows: Iterable[ModelT], *, show_progress: bool
+) -> int:
+    """Insert `rows` in batches and return their count."""
+    iterator = iter(rows)
+    row_count = 0
+    description = f"Loading {manager.model._meta.verbose_name_plural}"
+    with tqdm(desc=description, unit=" rows", mininterval=1, disable=not show_progress) as progress:
+        while batch := list(islice(iterator, BATCH_ROW_COUNT)):
+            manager.bulk_create(batch)
+            row_count += len(batch)
+            progress.update(len(batch))
+    return row_count

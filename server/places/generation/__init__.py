@@ -1,0 +1,1 @@
+"""Generation of the committed name files and of the phone's offline lists."""

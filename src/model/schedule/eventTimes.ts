@@ -1,0 +1,129 @@
+import type {LocalDate} from '../calendar/localDate';
+import {limitDiyanetHorizon} from './diyanetRule';
+import type {DayMinutes, EpochDay} from './epochDay';
+import {
+  resolveTwilight,
+  TWILIGHT_DIRECTIONS,
+  type EventTime,
+  type TwilightPrayer,
+} from './highLatitude';
+import {getIshaIntervalMinutes} from './ishaInterval';
+import type {MethodParameters, ScheduleEvent} from './methods';
+import {interpolateLinear} from './numeric';
+import {getMethodParameters, type CalculationSettings} from './settings';
+import {
+  calculateAsr,
+  calculateSolarDay,
+  findNearestLatitude,
+  type SolarDay,
+} from './solarDay';
+import {
+  findCrossing,
+  RISING,
+  SETTING,
+  type SunDirection,
+  type SunPath,
+} from './sunPath';
+
+function resolveHorizon(
+  day: SolarDay,
+  direction: SunDirection,
+  parameters: MethodParameters,
+): EventTime {
+  const actual = direction === RISING ? day.sunrise : day.sunset;
+  const minutes: DayMinutes =
+    parameters.highLatitudeRule === 'diyanet'
+      ? limitDiyanetHorizon(day.path, direction)
+      : actual;
+  return minutes === actual
+    ? {minutes}
+    : {minutes, estimateReason: 'nightLimit'};
+}
+
+/** A Maghrib angle that is not reached before an estimated Isha takes its share of that twilight. */
+function resolveMaghrib(
+  day: SolarDay,
+  isha: EventTime,
+  parameters: MethodParameters,
+): EventTime {
+  if (
+    parameters.maghribAngle === undefined ||
+    parameters.isha.kind !== 'angle'
+  ) {
+    return resolveHorizon(day, SETTING, parameters);
+  }
+  if (day.maghrib.isReached && day.maghrib.minutes < isha.minutes) {
+    return {minutes: day.maghrib.minutes};
+  }
+  const fraction = parameters.maghribAngle / parameters.isha.angle;
+  return {
+    ...isha,
+    minutes: interpolateLinear(day.sunset, isha.minutes, fraction),
+  };
+}
+
+/** The times of one solar day after the high-latitude rules, before offsets and rounding. */
+export function calculateEventTimes(
+  date: LocalDate,
+  epochDay: EpochDay,
+  settings: CalculationSettings,
+): Record<ScheduleEvent, EventTime> {
+  const method = getMethodParameters(settings);
+  const parameters = {
+    ...method,
+    highLatitudeRule: settings.highLatitudeRule ?? method.highLatitudeRule,
+  };
+  const localPath: SunPath = {
+    latitude: settings.location.latitude,
+    longitude: settings.location.longitude,
+    epochDay,
+    hasFixedDeclination: method.hasFixedDeclination ?? false,
+  };
+  const path = {...localPath, latitude: findNearestLatitude(localPath)};
+  const isPolar = path.latitude !== localPath.latitude;
+  const day = calculateSolarDay(path, {
+    fajr: method.fajrAngle,
+    maghrib: method.maghribAngle,
+    isha: method.isha.kind === 'angle' ? method.isha.angle : undefined,
+  });
+
+  function markPolar(time: EventTime): EventTime {
+    return isPolar ? {...time, estimateReason: 'nearestLatitude'} : time;
+  }
+
+  function resolveAngle(prayer: TwilightPrayer, angle: number): EventTime {
+    if (isPolar) {
+      // Dawn and dusk still occur during most of the polar night.
+      const {minutes, isReached} = findCrossing(
+        localPath,
+        -angle,
+        TWILIGHT_DIRECTIONS[prayer],
+      );
+      if (isReached && (minutes < day.sunrise || minutes > day.sunset)) {
+        return {minutes};
+      }
+    }
+    return markPolar(resolveTwilight(day, prayer, angle, parameters));
+  }
+
+  const isha =
+    method.isha.kind === 'angle'
+      ? resolveAngle('isha', method.isha.angle)
+      : markPolar({
+          minutes:
+            day.sunset +
+            getIshaIntervalMinutes(
+              method.isha,
+              date,
+              settings.adjustedRamadans,
+            ),
+        });
+  return {
+    fajr: resolveAngle('fajr', method.fajrAngle),
+    sunrise: markPolar(resolveHorizon(day, RISING, parameters)),
+    dhuhr: markPolar({minutes: day.noon}),
+    asr: markPolar({minutes: calculateAsr(path, settings.madhab)}),
+    maghrib: markPolar(resolveMaghrib(day, isha, parameters)),
+    isha,
+  };
+}

@@ -19,7 +19,8 @@ const {fajrAngle: FAJR_ANGLE, offsetMinutes: OFFSET_MINUTES} =
 /** The angle that takes exactly one third of the night; other angles are in proportion. */
 const REFERENCE_ANGLE = 16;
 const TRANSITION_MINUTES = 20;
-const MIN_DAY_OR_NIGHT_MINUTES = 300;
+const MIN_DAY_MINUTES = 5 * 60;
+const MAX_DAY_MINUTES = 19 * 60;
 
 const DAYS_PER_YEAR = 365.2422;
 const HALF_YEAR_DAYS = 182;
@@ -30,15 +31,18 @@ export function limitDiyanetHorizon(
   path: SunPath,
   direction: SunDirection,
 ): DayMinutes {
-  const noon = getSolarNoon(path);
-  const {minutes} = findCrossing(path, HORIZON_ALTITUDE, direction);
-  const halfDayMinutes = Math.abs(minutes - noon) + OFFSET_MINUTES.maghrib;
-  const limitedMinutes = clamp(
-    halfDayMinutes,
-    MIN_DAY_OR_NIGHT_MINUTES / 2,
-    (MINUTES_PER_DAY - MIN_DAY_OR_NIGHT_MINUTES) / 2,
+  // Both limits are centred on the published Dhuhr. Multiplying by `direction` mirrors sunrise onto sunset.
+  const getLimit = (epochDay: EpochDay, dayMinutes: number): number =>
+    direction * (getSolarNoon({...path, epochDay}) + OFFSET_MINUTES.dhuhr) +
+    dayMinutes / 2 -
+    OFFSET_MINUTES.maghrib;
+  const min = getLimit(path.epochDay, MIN_DAY_MINUTES);
+  const max = Math.min(
+    getLimit(path.epochDay, MAX_DAY_MINUTES),
+    getLimit(findNearestSummerSolstice(path), MAX_DAY_MINUTES),
   );
-  return minutes + direction * (limitedMinutes - halfDayMinutes);
+  const {minutes} = findCrossing(path, HORIZON_ALTITUDE, direction);
+  return direction * clamp(direction * minutes, min, max);
 }
 
 function getPublishedHorizon(

@@ -1,56 +1,132 @@
 import type {ClockTime} from '../calendar/clockTime';
-import {countMinutesBetween} from '../calendar/duration';
 import type {LocalDate} from '../calendar/localDate';
 import {calculateDaySchedule} from './daySchedule';
-import {HIGH_LATITUDE_RULES, METHODS} from './methods';
-import {rejectPrayers, resolveMosqueTimes} from './mosqueTimes';
-import {mapPrayers, PRAYERS, type Prayer} from './prayer';
-import {MADHABS, type CalculationSettings} from './settings';
+import {
+  calculateResiduals,
+  listFitCandidates,
+  type FitCandidate,
+  type FitTarget,
+} from './fitCandidates';
+import type {MethodParameters} from './methods';
+import {MosqueTimesError, resolveMosqueTimes} from './mosqueTimes';
+import {PRAYERS, type Prayer} from './prayer';
+import {
+  getMethodParameters,
+  MAX_ADJUSTMENT_MINUTES,
+  type CalculationSettings,
+} from './settings';
 import {suggestCalculationSettings} from './suggestion';
 
-const MAX_PLAUSIBLE_ADJUSTMENT_MINUTES = 10;
+/** Covers a publisher's safety margin plus the distance to its reference point. */
+const MAX_MARGIN_MINUTES = 12;
+/** Only distance, never a safety margin, puts Maghrib before sunset. */
+const MIN_MAGHRIB_MARGIN_MINUTES = -5;
+/** Mosques that fix Isha after Maghrib choose a multiple of this. */
+const ISHA_INTERVAL_STEP_MINUTES = 5;
+const SHORTENED_INTERVAL_COST = 0.5;
 
-/** @throws MosqueTimesError naming the prayers that are invalid, out of order or implausible. */
+interface Fit {
+  settings: CalculationSettings;
+  implausiblePrayers: Prayer[];
+  cost: number;
+}
+
+function isPlausibleMargin(prayer: Prayer, marginMinutes: number): boolean {
+  const minMargin =
+    prayer === 'maghrib' ? MIN_MAGHRIB_MARGIN_MINUTES : -MAX_MARGIN_MINUTES;
+  return marginMinutes >= minMargin && marginMinutes <= MAX_MARGIN_MINUTES;
+}
+
+/** Whether Isha follows Maghrib by a round interval below the method's, such as 75 or 80 minutes. */
+function hasShortenedInterval(
+  {isha}: MethodParameters,
+  adjustments: Record<Prayer, number>,
+): boolean {
+  const intervalChange = adjustments.isha - adjustments.maghrib;
+  return (
+    isha.kind === 'interval' &&
+    isha.ramadanMinutes === undefined &&
+    intervalChange < 0 &&
+    intervalChange % ISHA_INTERVAL_STEP_MINUTES === 0 &&
+    Math.abs(adjustments.isha) <= MAX_ADJUSTMENT_MINUTES
+  );
+}
+
+/**
+ * The logarithm prefers exact matches with one large margin to many near misses. A shift
+ * common to all prayers, as from a reference point further west, counts once.
+ */
+function calculateResidualCost(residuals: number[]): number {
+  const getCost = (minutes: number): number => Math.log(1 + minutes ** 2 / 2);
+  return Math.min(
+    ...[0, ...residuals].map(shift =>
+      residuals.reduce(
+        (sum, residual) => sum + getCost(residual - shift),
+        getCost(shift),
+      ),
+    ),
+  );
+}
+
+function evaluateCandidate(
+  target: FitTarget,
+  {settings, priorCost}: FitCandidate,
+): Fit {
+  const parameters = getMethodParameters(settings);
+  const adjustments = calculateResiduals(target, settings);
+  const isShortened = hasShortenedInterval(parameters, adjustments);
+  const marginPrayers = PRAYERS.filter(
+    prayer => prayer !== 'isha' || !isShortened,
+  );
+  return {
+    settings: {...settings, adjustments},
+    implausiblePrayers: marginPrayers.filter(
+      prayer =>
+        !isPlausibleMargin(
+          prayer,
+          adjustments[prayer] + parameters.offsetMinutes[prayer],
+        ),
+    ),
+    cost:
+      priorCost +
+      (isShortened ? SHORTENED_INTERVAL_COST : 0) +
+      calculateResidualCost(marginPrayers.map(prayer => adjustments[prayer])),
+  };
+}
+
+function selectBetterFit(first: Fit, second: Fit): Fit {
+  const order =
+    first.implausiblePrayers.length - second.implausiblePrayers.length ||
+    first.cost - second.cost;
+  return order <= 0 ? first : second;
+}
+
+/**
+ * The most probable settings that give `mosqueTimes` on `date`. The result replaces `settings`
+ * as a whole: it omits the angles and the high-latitude rule when it does not use them.
+ *
+ * @throws MosqueTimesError naming the prayers that are invalid, out of order or implausible.
+ */
 export function fitCalculationSettings(
   date: LocalDate,
   mosqueTimes: Record<Prayer, ClockTime>,
   settings: CalculationSettings,
 ): CalculationSettings {
-  const {location, adjustedRamadans} = settings;
-  const suggestion = suggestCalculationSettings(location);
-  const targets = resolveMosqueTimes(
-    mosqueTimes,
-    calculateDaySchedule(date, suggestion),
-    location.timeZone,
-  );
-  const {fitted} = [suggestion.method, ...METHODS]
-    .flatMap(method =>
-      MADHABS.flatMap(madhab =>
-        [undefined, ...HIGH_LATITUDE_RULES].map(highLatitudeRule => {
-          const candidate = {
-            location,
-            adjustedRamadans,
-            method,
-            madhab,
-            highLatitudeRule,
-          };
-          const {times} = calculateDaySchedule(date, candidate);
-          const adjustments = mapPrayers(prayer =>
-            countMinutesBetween(times[prayer], targets[prayer]),
-          );
-          const cost = PRAYERS.reduce(
-            (sum, prayer) => sum + Math.abs(adjustments[prayer]),
-            0,
-          );
-          return {fitted: {...candidate, adjustments}, cost};
-        }),
-      ),
-    )
-    .reduce((best, fit) => (fit.cost < best.cost ? fit : best));
-  rejectPrayers(
-    'implausible',
-    prayer =>
-      Math.abs(fitted.adjustments[prayer]) > MAX_PLAUSIBLE_ADJUSTMENT_MINUTES,
-  );
-  return fitted;
+  const suggestion = suggestCalculationSettings(settings.location);
+  const reference = calculateDaySchedule(date, suggestion);
+  const target = {
+    date,
+    times: resolveMosqueTimes(
+      mosqueTimes,
+      reference,
+      settings.location.timeZone,
+    ),
+  };
+  const fit = listFitCandidates(target, settings, suggestion)
+    .map(candidate => evaluateCandidate(target, candidate))
+    .reduce(selectBetterFit);
+  if (fit.implausiblePrayers.length > 0) {
+    throw new MosqueTimesError('implausible', fit.implausiblePrayers);
+  }
+  return fit.settings;
 }

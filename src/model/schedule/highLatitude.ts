@@ -110,8 +110,18 @@ function findSolsticeEstimateReason(
 }
 
 /** Whether the method's twilight lasts all night on some date of the year. */
-export function hasPersistentTwilight(settings: CalculationSettings): boolean {
+function hasPersistentTwilight(settings: CalculationSettings): boolean {
   return findSolsticeEstimateReason(settings) === 'persistentTwilight';
+}
+
+/** Whether the method falls back to one seventh of the night here, which moves Fajr by hours overnight. */
+export function hasTwilightDiscontinuity(
+  settings: CalculationSettings,
+): boolean {
+  return (
+    getMethodParameters(settings).highLatitudeRule === undefined &&
+    hasPersistentTwilight(settings)
+  );
 }
 
 /** Whether the choice of rule can change a time on some date of the year. */

@@ -28,7 +28,7 @@ export class MosqueTimesError extends Error {
 /** A time moves to an adjacent date only when that puts it this close to the calculated time. */
 const MIDNIGHT_WRAP_MINUTES = 240;
 
-export function rejectPrayers(
+function rejectPrayers(
   reason: MosqueTimesErrorReason,
   isRejected: (prayer: Prayer, index: number) => boolean,
 ): void {

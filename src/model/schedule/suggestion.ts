@@ -1,12 +1,13 @@
 import type {GeoLocation} from '../geo/coordinates';
 import {findCountryCode} from '../geo/region';
-import {hasPersistentTwilight} from './highLatitude';
-import {METHOD_PARAMETERS, METHODS, type Method} from './methods';
+import {hasTwilightDiscontinuity} from './highLatitude';
+import {METHODS, type Method} from './methods';
 import type {CalculationSettings} from './settings';
 
 /** Other countries use MWL. docs/calculation.md gives the sources. */
 const METHOD_COUNTRIES: Partial<Record<Method, readonly string[]>> = {
   Algeria: ['DZ'],
+  Bosnia: ['BA'],
   Brunei: ['BN'],
   DiyanetEurope: [
     'AT',
@@ -21,38 +22,45 @@ const METHOD_COUNTRIES: Partial<Record<Method, readonly string[]>> = {
     'NO',
     'SE',
   ],
-  Egypt: ['EG', 'LB', 'LY', 'SD', 'SS', 'SY'],
+  Egypt: ['EG', 'LB', 'SD', 'SS', 'SY'],
   France: ['FR', 'MC'],
   Indonesia: ['ID'],
   ISNA: ['CA', 'US'],
-  Jordan: ['JO', 'PS'],
-  Karachi: ['AF', 'BD', 'IN', 'MM', 'NP', 'PK'],
+  Jordan: ['IL', 'JO', 'PS'],
+  Karachi: ['AF', 'BD', 'BH', 'IN', 'MM', 'NP', 'PK'],
+  Kazakhstan: ['KZ'],
   Kuwait: ['KW'],
+  Kyrgyzstan: ['KG'],
+  Libya: ['LY'],
   London: ['GB'],
-  Makkah: ['BH', 'SA', 'YE'],
+  Makkah: ['SA', 'YE'],
   Malaysia: ['MY'],
   Morocco: ['EH', 'MA'],
   Oman: ['OM'],
+  Portugal: ['PT'],
   Qatar: ['QA'],
   Russia: ['RU'],
   Singapore: ['SG'],
-  SriLanka: ['LK'],
+  SriLanka: ['LK', 'MV'],
   Tehran: ['IR'],
   Tunisia: ['TN'],
   Turkey: ['AL', 'BG', 'CY', 'MK', 'TR', 'XK'],
   UAE: ['AE'],
+  Uzbekistan: ['UZ'],
 };
 
 /** Countries whose timetables print the later Asr. Turkey and the Balkans are Hanafi but do not. */
 const HANAFI_ASR_COUNTRIES = [
   'AF',
   'BD',
+  'CN',
   'IN',
   'KG',
   'KZ',
   'MM',
   'NP',
   'PK',
+  'RU',
   'TJ',
   'TM',
   'UZ',
@@ -68,10 +76,7 @@ export function suggestCalculationSettings(
     ? 'Hanafi'
     : 'Shafi';
   const settings: CalculationSettings = {location, method, madhab};
-
-  // The default one-seventh rule moves Fajr by hours on the night that twilight stops ending.
-  const isDiscontinuous =
-    METHOD_PARAMETERS[method].highLatitudeRule === undefined &&
-    hasPersistentTwilight(settings);
-  return isDiscontinuous ? {...settings, method: 'Moonsighting'} : settings;
+  return hasTwilightDiscontinuity(settings)
+    ? {...settings, method: 'Moonsighting'}
+    : settings;
 }

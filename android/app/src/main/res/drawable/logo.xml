@@ -1,0 +1,17 @@
+<?xml version="1.0" encoding="utf-8"?>
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+  android:width="96dp"
+  android:height="96dp"
+  android:viewportWidth="96"
+  android:viewportHeight="96">
+  <path
+    android:pathData="M22,84V50c0,-18 14,-26 26,-38c12,12 26,20 26,38v34"
+    android:strokeColor="#FFFFFF"
+    android:strokeLineCap="round"
+    android:strokeLineJoin="round"
+    android:strokeWidth="6" />
+  <path
+    android:pathData="M38,54a10,10 0 1,0 20,0a10,10 0 1,0 -20,0z"
+    android:strokeColor="@color/brand_gold"
+    android:strokeWidth="6" />
+</vector>

@@ -1,0 +1,10 @@
+<?xml version="1.0" encoding="utf-8"?>
+<ripple xmlns:android="http://schemas.android.com/apk/res/android"
+  android:color="#33000000">
+  <item>
+    <shape>
+      <corners android:radius="14dp" />
+      <solid android:color="@color/primary" />
+    </shape>
+  </item>
+</ripple>

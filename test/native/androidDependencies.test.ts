@@ -17,7 +17,9 @@ const importedReactClasses = new Set(
   ),
 );
 // The Gradle plugin generates these two classes.
-importedReactClasses.delete('com.facebook.react.ReactNativeApplicationEntryPoint');
+importedReactClasses.delete(
+  'com.facebook.react.ReactNativeApplicationEntryPoint',
+);
 importedReactClasses.delete('com.facebook.react.PackageList');
 
 it.each([...importedReactClasses])(

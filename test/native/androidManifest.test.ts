@@ -15,6 +15,12 @@ function findElements(tag: string) {
   return manifest.filter(element => element.tag === tag);
 }
 
+function findReceiverContent(name: string) {
+  return findElements('receiver')
+    .filter(({attributes}) => attributes['android:name'] === name)
+    .flatMap(({descendants}) => descendants);
+}
+
 it.each(listNames(manifest).filter(name => name.startsWith('.')))(
   'has a Kotlin class for %s',
   relativeName => {
@@ -72,17 +78,24 @@ it('declares one service, of type specialUse with a subtype', () => {
 });
 
 it('restores the shield after each event that invalidates its alarm', () => {
-  const filters = findElements('receiver').flatMap(
-    ({descendants}) => descendants,
-  );
-
-  expect(listNames(filters)).toEqual([
+  expect(
+    listNames(findReceiverContent('.focus.shield.ShieldReceiver')),
+  ).toEqual([
     'android.intent.action.BOOT_COMPLETED',
     'android.intent.action.MY_PACKAGE_REPLACED',
     'android.intent.action.TIME_SET',
     'android.intent.action.TIMEZONE_CHANGED',
     'android.app.action.SCHEDULE_EXACT_ALARM_PERMISSION_STATE_CHANGED',
   ]);
+});
+
+it('cancels expired reminders at boot ahead of default-priority receivers', () => {
+  const [filter, ...actions] = findReceiverContent(
+    '.reminders.ExpiredReminderReceiver',
+  );
+
+  expect(Number(filter?.attributes['android:priority'])).toBeGreaterThan(0);
+  expect(listNames(actions)).toContain('android.intent.action.BOOT_COMPLETED');
 });
 
 it.each([

@@ -123,6 +123,16 @@
       </intent-filter>
     </receiver>
 
+    <receiver
+      android:name=".reminders.ExpiredReminderReceiver"
+      android:exported="false">
+      <intent-filter android:priority="100">
+        <action android:name="android.intent.action.BOOT_COMPLETED" />
+        <action android:name="android.intent.action.QUICKBOOT_POWERON" />
+        <action android:name="android.app.action.SCHEDULE_EXACT_ALARM_PERMISSION_STATE_CHANGED" />
+      </intent-filter>
+    </receiver>
+
     <!-- No reminder uses asForegroundService. -->
     <service
       android:name="app.notifee.core.ForegroundService"

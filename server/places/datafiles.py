@@ -32,6 +32,7 @@ class RegionNames(NamedTuple):
 class SearchHints(NamedTuple):
     hub_airports: list[str]
     city_aliases: dict[str, list[str]]
+    arabic_names: dict[str, dict[str, str]]
     area_aliases: dict[str, list[str]]
 
 
@@ -43,6 +44,10 @@ def load_cities() -> list[City]:
 
 def get_city_coordinates(city: City) -> Coordinates:
     return Coordinates(city["latitude"], city["longitude"])
+
+
+def get_region_code(city: City) -> str:
+    return f"{city['countrycode']}.{city['admin1code']}"
 
 
 def load_city_names() -> dict[int, CityNames]:

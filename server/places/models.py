@@ -31,6 +31,7 @@ class SearchTerm(models.Model):
     key = models.CharField(max_length=MAX_KEY_LENGTH, db_collation=BINARY_COLLATION)
     initial = models.CharField(max_length=1, db_collation=BINARY_COLLATION)
     score = models.SmallIntegerField()
+    is_alternate = models.BooleanField()
     # The spelling to display when the term is in Arabic script, else empty.
     arabic_name = models.CharField(max_length=200, blank=True, db_collation=BINARY_COLLATION)
 

@@ -18,7 +18,7 @@ IGNORED_CATEGORIES = {"Mn", "Mc", "Cf"}
 WORD_PATTERN = re.compile(r"[^\W_]+")
 ARABIC_SCRIPT_PATTERN = re.compile("[\u0621-\u064a\u0671-\u06d3]")
 ARABIC_ALPHABET_PATTERN = re.compile("[\u0621-\u063a\u0641-\u064a][\u0621-\u063a\u0641-\u064a -]*")
-ARABIC_DECORATION_PATTERN = re.compile("[\u0640\u064b-\u0652\u0670\u200e\u200f]")
+ARABIC_DECORATION_PATTERN = re.compile("[\u0640\u064b-\u0652\u0670\u200e\u200f]|[،,(].*")
 
 
 def split_words(text: str) -> list[str]:
@@ -46,7 +46,7 @@ def is_arabic_alphabet(text: str) -> bool:
 
 
 def strip_arabic_decoration(text: str) -> str:
-    """Remove vowel marks, tatweel and direction marks."""
+    """Remove vowel marks, tatweel, direction marks and a trailing region in "city، region"."""
     return ARABIC_DECORATION_PATTERN.sub("", text).strip()
 
 

@@ -11,6 +11,10 @@ PARTIAL_QUALIFIER_PENALTY = 150
 
 # "Mansurah" for Al Mansurah.
 OMITTED_ARTICLE_PENALTY = 40
+# "Saigon" for Ho Chi Minh City.
+SECOND_NAME_PENALTY = 50
+# "Qatar" lists the largest cities of that country.
+COUNTRY_NAME_PENALTY = 100
 # GeoNames' alternates include historical names and every language's exonyms.
 ALTERNATE_NAME_PENALTY = 180
 # "York" is York before New York.
@@ -20,10 +24,14 @@ INNER_WORD_PENALTY = 250
 HUB_AIRPORT_PENALTY = 210
 INTERNATIONAL_AIRPORT_PENALTY = 240
 MINOR_AIRPORT_PENALTY = 300
+# Airports go by an inner word, such as "Heathrow".
+AIRPORT_INNER_WORD_PENALTY = 50
 
 # A typed IATA code ranks as the prefix of a city with this population does.
 HUB_CODE_POPULATION = 1_500_000
 MINOR_CODE_POPULATION = 250_000
+# "SYD" is also a prefix of Sydney. The airport leads, and its city follows.
+OWN_CITY_CODE_BONUS = 25
 
 
 def score_population(population: int) -> int:

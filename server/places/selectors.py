@@ -24,6 +24,8 @@ class Candidate:
     iata_code: str
     arabic_name: str
     score: int
+    # A prefix of an alternate name, as "New York" is of Jakarta's "New York van Java".
+    is_weak: bool
 
 
 @dataclass(frozen=True)
@@ -41,6 +43,7 @@ def search_places(query: str) -> list[PlaceMatch]:
     candidates = [
         candidate for parse in parse_query(query) for candidate in _find_candidates(parse)
     ]
+    candidates = [candidate for candidate in candidates if not candidate.is_weak] or candidates
     selection = _rank_candidates(candidates, build_search_key(query).upper())[:MAX_RESULT_COUNT]
     places = Place.objects.in_bulk([candidate.place_id for candidate in selection])
     return [
@@ -55,6 +58,7 @@ def _find_candidates(parse: ParsedQuery) -> Iterator[Candidate]:
     terms = SearchTerm.objects.order_by("-score", "-key").values_list(
         "key",
         "score",
+        "is_alternate",
         "arabic_name",
         "place_id",
         "place__iata_code",
@@ -68,12 +72,13 @@ def _find_candidates(parse: ParsedQuery) -> Iterator[Candidate]:
         )
     for condition in _list_key_conditions(parse):
         for row in terms.filter(condition)[:MAX_TERM_COUNT]:
-            key, score, arabic_name, place_id, iata_code, *area_codes = row
+            key, score, is_alternate, arabic_name, place_id, iata_code, *area_codes = row
             if key == parse.key:
                 score += EXACT_MATCH_BONUS
             if any(area.exact_codes.isdisjoint(area_codes) for area in parse.areas):
                 score -= PARTIAL_QUALIFIER_PENALTY
-            yield Candidate(place_id, iata_code, arabic_name, score)
+            is_weak = is_alternate and key != parse.key
+            yield Candidate(place_id, iata_code, arabic_name, score, is_weak)
 
 
 def _list_key_conditions(parse: ParsedQuery) -> Iterator[Q]:

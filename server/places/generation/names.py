@@ -20,7 +20,6 @@ Catalog = dict[str, str]
 
 # "City of", "Emirate of", "Governorate of", "Province of".
 ARABIC_TITLE_PATTERN = re.compile("^(مدينة|إمارة|محافظة|ولاية) ")
-DISAMBIGUATION_PATTERN = re.compile("[،,(].*")
 
 
 def read_catalog(locale_directory: Path, language: str) -> Catalog:
@@ -30,7 +29,7 @@ def read_catalog(locale_directory: Path, language: str) -> Catalog:
 
 def clean_arabic_name(name: str) -> str:
     """Return `name` without decoration, or "" for the catalog's romanized and Persian entries."""
-    cleaned_name = strip_arabic_decoration(DISAMBIGUATION_PATTERN.sub("", name))
+    cleaned_name = strip_arabic_decoration(name)
     return cleaned_name if is_arabic_alphabet(cleaned_name) else ""
 
 
@@ -60,14 +59,20 @@ def build_city_names(
 ) -> dict[int, CityNames]:
     """Return names by GeoNames id. `cities` is in descending order of population."""
     aliases = _assign_aliases(cities)
+    corrections = {
+        (country_code, name): arabic_name
+        for country_code, arabic_names in load_search_hints().arabic_names.items()
+        for name, arabic_name in arabic_names.items()
+    }
     names = {}
     for city in cities:
         city_id = city["geonameid"]
         candidates = [english_catalog.get(str(city_id), city["name"]), *aliases.get(city_id, [])]
         latin_names = {build_search_key(name): name for name in candidates}
         latin_names.pop(build_search_key(city["name"]), None)
+        correction = corrections.pop((city["countrycode"], city["name"]), "")
         names[city_id] = CityNames(
-            arabic=select_arabic_name(city, arabic_catalog.get(str(city_id), "")),
+            arabic=correction or select_arabic_name(city, arabic_catalog.get(str(city_id), "")),
             latin=tuple(name for key, name in latin_names.items() if key.isascii()),
         )
     return names

@@ -1,0 +1,30 @@
+"""Prepare the development database, then serve the API with development settings."""
+
+import argparse
+import os
+import sys
+
+import django
+from django.core.exceptions import ImproperlyConfigured
+from django.core.management import CommandError, call_command
+
+from dev.backend.database import prepare_database
+
+
+def main() -> None:
+    parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument("--port", type=int, default=8000)
+    port = parser.parse_args().port
+
+    os.environ["DJANGO_SETTINGS_MODULE"] = "dev.backend.settings"
+    os.environ["DJANGO_RUNSERVER_HIDE_WARNING"] = "true"
+    try:
+        django.setup()
+        prepare_database(os.environ.get("MOSQUE_DATASET_PATH"))
+    except (CommandError, ImproperlyConfigured) as error:
+        sys.exit(str(error))
+    call_command("runserver", f"127.0.0.1:{port}", use_reloader=False)
+
+
+if __name__ == "__main__":
+    main()

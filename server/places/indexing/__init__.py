@@ -1,0 +1,1 @@
+"""Construction of the Place and SearchTerm rows from the source data."""

@@ -52,8 +52,13 @@ function resolveMaghrib(
   ) {
     return resolveHorizon(day, SETTING, parameters);
   }
-  if (day.maghrib.isReached && day.maghrib.minutes < isha.minutes) {
-    return {minutes: day.maghrib.minutes};
+  const {minutes, isReached} = findCrossing(
+    day.path,
+    -parameters.maghribAngle,
+    SETTING,
+  );
+  if (isReached && minutes < isha.minutes) {
+    return {minutes};
   }
   const fraction = parameters.maghribAngle / parameters.isha.angle;
   return {
@@ -83,7 +88,6 @@ export function calculateEventTimes(
   const isPolar = path.latitude !== localPath.latitude;
   const day = calculateSolarDay(path, {
     fajr: method.fajrAngle,
-    maghrib: method.maghribAngle,
     isha: method.isha.kind === 'angle' ? method.isha.angle : undefined,
   });
 

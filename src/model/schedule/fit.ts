@@ -23,7 +23,6 @@ const MAX_MARGIN_MINUTES = 12;
 const MIN_MAGHRIB_MARGIN_MINUTES = -5;
 /** Mosques that fix Isha after Maghrib choose a multiple of this. */
 const ISHA_INTERVAL_STEP_MINUTES = 5;
-const SHORTENED_INTERVAL_COST = 0.5;
 
 interface Fit {
   settings: CalculationSettings;
@@ -89,7 +88,6 @@ function evaluateCandidate(
     ),
     cost:
       priorCost +
-      (isShortened ? SHORTENED_INTERVAL_COST : 0) +
       calculateResidualCost(marginPrayers.map(prayer => adjustments[prayer])),
   };
 }

@@ -46,7 +46,7 @@ export function resolveTwilight(
   const horizon = prayer === 'fajr' ? day.sunrise : day.sunset;
   const getDuration = (minutes: DayMinutes | null): number =>
     minutes === null ? Infinity : direction * (minutes - horizon);
-  const nightMinutes = MINUTES_PER_DAY - (day.sunset - day.sunrise);
+  const nightMinutes = MINUTES_PER_DAY - 2 * Math.abs(horizon - day.noon);
   const {isReached} = day[prayer];
 
   function getMaxDuration(): number {
@@ -70,11 +70,9 @@ export function resolveTwilight(
     hasSeasonalTwilight && (isReached || highLatitudeRule === 'moonsighting');
   const duration = Math.min(
     getDuration(day[prayer].minutes),
-    getDuration(
-      isSeasonal
-        ? calculateSeasonalTwilight(path.epochDay, path)[prayer]
-        : null,
-    ),
+    isSeasonal
+      ? calculateSeasonalTwilight(path.epochDay, path.latitude)[prayer]
+      : Infinity,
   );
   const maxDuration = getMaxDuration();
   const minutes = horizon + direction * Math.min(duration, maxDuration);

@@ -22,8 +22,6 @@ export interface SolarDay {
   sunrise: DayMinutes;
   noon: DayMinutes;
   sunset: DayMinutes;
-  /** Sunset when the method has no Maghrib angle. */
-  maghrib: Crossing;
   /** Sunset when the method has no Isha angle. */
   isha: Crossing;
 }
@@ -85,9 +83,6 @@ export function calculateSolarDay(
     sunrise: verifyCrossing(times.sunrise, HORIZON_ALTITUDE, RISING).minutes,
     noon: times.noon,
     sunset: sunset.minutes,
-    maghrib: angles.maghrib
-      ? verifyCrossing(times.maghrib, -angles.maghrib, SETTING)
-      : sunset,
     isha: angles.isha
       ? verifyCrossing(times.isha, -angles.isha, SETTING)
       : sunset,

@@ -7,4 +7,6 @@ module.exports = {
     ['inline-import', {extensions: ['.sql']}],
     'react-native-worklets/plugin',
   ],
+  // Metro handles import() itself; Jest needs it rewritten to require().
+  env: {test: {plugins: ['@babel/plugin-transform-dynamic-import']}},
 };

@@ -1,0 +1,17 @@
+export const onboarding = {
+  progress: 'الخطوة {{step}} من {{total}}',
+  locationTitle: 'أين مكان صلاتك؟',
+  locationMessage: 'تُحسب مواقيت الصلاة على هاتفك بحسب موقعك.',
+  skipLocation: 'التحديد لاحقًا',
+  privacy: 'بلا حساب. سجلاتك تبقى على هذا الهاتف.',
+  calculationTitle: 'هل هذه المواقيت صحيحة؟',
+  calculationMessage: 'تختلف المساجد قليلًا، ويمكن التغيير في أي وقت.',
+  confirmCalculation: 'تأكيد',
+  remindersTitle: 'تذكير لطيف؟',
+  remindersMessage: 'يمكن لسكون تنبيهك عند دخول وقت الصلاة.',
+  adhanTitle: 'عند كل صلاة',
+  adhanMessage: 'تذكير واحد عند دخول وقتها',
+  checkInTitle: '«هل صلّيت؟»',
+  checkInMessage: 'تسجيل الصلاة دون فتح التطبيق',
+  allowReminders: 'السماح بالتذكيرات',
+};

@@ -1,0 +1,59 @@
+import type {ReactNode} from 'react';
+import {MIN_TOUCH_SIZE} from '../theme';
+import {Box} from './Box';
+import {PressableBox} from './PressableBox';
+import {Text} from './Text';
+
+interface SegmentedControlProps<Value> {
+  accessibilityLabel: string;
+  options: readonly {value: Value; label: string}[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value extends string | number>({
+  accessibilityLabel,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactNode {
+  return (
+    <Box
+      role="radiogroup"
+      aria-label={accessibilityLabel}
+      flexDirection="row"
+      borderRadius="control"
+      backgroundColor="surfaceTint">
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <PressableBox
+            key={option.value}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            flex={1}
+            minHeight={MIN_TOUCH_SIZE}
+            padding="xxs">
+            <Box
+              flexGrow={1}
+              justifyContent="center"
+              padding="xs"
+              borderRadius="tile"
+              borderWidth={1}
+              borderColor={isSelected ? 'primaryMuted' : 'transparent'}
+              backgroundColor={isSelected ? 'surface' : 'transparent'}>
+              <Text
+                variant="small"
+                align="center"
+                color={isSelected ? 'text' : 'textMuted'}>
+                {option.label}
+              </Text>
+            </Box>
+          </PressableBox>
+        );
+      })}
+    </Box>
+  );
+}

@@ -1,0 +1,9 @@
+import {useWindowDimensions} from 'react-native';
+
+const NARROW_WIDTH_POINTS = 350;
+
+/** True on a small phone or with enlarged text, where rows of text must wrap or stack. */
+export function useIsNarrowLayout(): boolean {
+  const {width, fontScale} = useWindowDimensions();
+  return width / fontScale < NARROW_WIDTH_POINTS;
+}

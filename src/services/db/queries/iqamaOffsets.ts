@@ -1,0 +1,19 @@
+import type {IqamaOffset} from '../../../model/schedule/iqama';
+import type {Connection} from '../Database';
+import {iqamaOffsets} from '../schema';
+
+export function listIqamaOffsets(
+  connection: Connection,
+): Promise<IqamaOffset[]> {
+  return connection.select().from(iqamaOffsets).all();
+}
+
+export async function saveIqamaOffset(
+  connection: Connection,
+  offset: IqamaOffset,
+): Promise<void> {
+  await connection
+    .insert(iqamaOffsets)
+    .values(offset)
+    .onConflictDoUpdate({target: iqamaOffsets.prayer, set: offset});
+}

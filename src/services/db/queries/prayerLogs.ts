@@ -1,0 +1,57 @@
+import {and, between, eq, type SQL} from 'drizzle-orm';
+import type {LocalDate} from '../../../model/calendar/localDate';
+import type {
+  LogDetails,
+  PrayerKey,
+  PrayerLog,
+} from '../../../model/logging/prayerLog';
+import type {Connection} from '../Database';
+import {prayerLogs} from '../schema';
+
+/** Keeps a statement far below SQLite's limit of 32,766 parameters. */
+const INSERT_BATCH_SIZE = 500;
+
+function matchKey({date, prayer}: PrayerKey): SQL | undefined {
+  return and(eq(prayerLogs.date, date), eq(prayerLogs.prayer, prayer));
+}
+
+/** Both dates are inclusive. */
+export function listPrayerLogs(
+  connection: Connection,
+  startDate: LocalDate,
+  endDate: LocalDate,
+): Promise<PrayerLog[]> {
+  return connection
+    .select()
+    .from(prayerLogs)
+    .where(between(prayerLogs.date, startDate, endDate))
+    .all();
+}
+
+/** Skips each log whose date and prayer already have one. */
+export async function insertPrayerLogs(
+  connection: Connection,
+  logs: readonly PrayerLog[],
+): Promise<void> {
+  for (let index = 0; index < logs.length; index += INSERT_BATCH_SIZE) {
+    await connection
+      .insert(prayerLogs)
+      .values(logs.slice(index, index + INSERT_BATCH_SIZE))
+      .onConflictDoNothing({target: [prayerLogs.date, prayerLogs.prayer]});
+  }
+}
+
+export async function updateLogDetails(
+  connection: Connection,
+  key: PrayerKey,
+  details: LogDetails,
+): Promise<void> {
+  await connection.update(prayerLogs).set(details).where(matchKey(key));
+}
+
+export async function deletePrayerLog(
+  connection: Connection,
+  key: PrayerKey,
+): Promise<void> {
+  await connection.delete(prayerLogs).where(matchKey(key));
+}

@@ -1,0 +1,5 @@
+export * from './caches';
+export * from './focus';
+export * from './logging';
+export * from './ramadan';
+export * from './settings';

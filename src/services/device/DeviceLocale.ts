@@ -1,0 +1,5 @@
+import type {DevicePreferences} from '../../model/settings/configuration';
+
+export interface DeviceLocale {
+  getPreferences(): DevicePreferences;
+}

@@ -1,0 +1,4 @@
+export interface FocusShield {
+  /** Lifts the shield and deletes the stored plan. */
+  clear(): Promise<void>;
+}

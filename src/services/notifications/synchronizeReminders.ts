@@ -1,0 +1,7 @@
+import type {Configuration} from '../../model/settings/configuration';
+import type {Services} from '../Services';
+
+export async function synchronizeReminders(
+  _services: Services,
+  _configuration: Configuration,
+): Promise<void> {}

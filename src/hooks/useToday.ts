@@ -1,0 +1,13 @@
+import type {LocalDate} from '../model/calendar/localDate';
+import {getLocalDate} from '../model/calendar/timeZone';
+import {useConfiguration} from './useConfiguration';
+import {useNow} from './useNow';
+
+/** The date in the location's zone, or in the phone's zone until a location is set. */
+export function useToday(): LocalDate {
+  const {calculation, device} = useConfiguration();
+  return getLocalDate(
+    useNow(),
+    calculation?.location.timeZone ?? device.timeZone,
+  );
+}

@@ -1,0 +1,44 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Box, Card, Row, SwitchRow, ToggleChip} from '../../components';
+import {useFormatter} from '../../hooks/useFormatter';
+import {ISO_WEEKDAYS} from '../../model/calendar/localDate';
+import {toggleSelection} from '../../model/input/selection';
+import {useIsNarrowLayout} from '../../theme';
+
+interface WeekdayPickerProps {
+  days: readonly number[];
+  onChange: (days: readonly number[]) => void;
+}
+
+export function WeekdayPicker({days, onChange}: WeekdayPickerProps): ReactNode {
+  const {t} = useTranslation();
+  const formatter = useFormatter();
+  const rows = useIsNarrowLayout()
+    ? [ISO_WEEKDAYS.slice(0, 4), ISO_WEEKDAYS.slice(4)]
+    : [ISO_WEEKDAYS];
+  return (
+    <Card padding="sm" paddingTop="none" gap="xs">
+      <Box paddingHorizontal="sm">
+        <SwitchRow
+          title={t('common.everyDay')}
+          isOn={days.length === ISO_WEEKDAYS.length}
+          onChange={isOn => onChange(isOn ? ISO_WEEKDAYS : [])}
+        />
+      </Box>
+      {rows.map(row => (
+        <Row key={row[0]} gap="xs">
+          {row.map(day => (
+            <ToggleChip
+              key={day}
+              label={formatter.formatShortWeekday(day)}
+              accessibilityLabel={formatter.formatWeekday(day)}
+              isSelected={days.includes(day)}
+              onPress={() => onChange(toggleSelection(ISO_WEEKDAYS, days, day))}
+            />
+          ))}
+        </Row>
+      ))}
+    </Card>
+  );
+}

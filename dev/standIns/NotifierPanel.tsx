@@ -1,0 +1,6 @@
+import type {ReactNode} from 'react';
+import type {FakeServices} from '../../test/fakes/createFakeServices';
+
+export function NotifierPanel(_props: {services: FakeServices}): ReactNode {
+  return null;
+}

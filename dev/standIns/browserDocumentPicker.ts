@@ -1,0 +1,3 @@
+import type {DocumentPicker} from '../../src/services/documents/DocumentPicker';
+
+export const browserDocumentPicker: DocumentPicker = {};

@@ -1,0 +1,3 @@
+import type {Compass} from '../../src/services/compass/Compass';
+
+export class FakeCompass implements Compass {}

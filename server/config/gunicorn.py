@@ -10,6 +10,7 @@ workers = int(os.environ.get("WEB_CONCURRENCY", os.cpu_count() or 1))
 # Receipt checks wait on a store for seconds, so one thread per worker would block searches.
 threads = 8
 preload_app = True
+control_socket_disable = True
 # Longer than a load balancer's usual 60 s idle timeout, so that the balancer closes first.
 keepalive = 75
 

@@ -9,6 +9,12 @@ class EntitlementRequestSerializer(serializers.Serializer[Any]):
         min_length=1, help_text="StoreKit 2 signed transaction, or Google Play purchase token."
     )
 
+    def validate_receipt(self, receipt: str) -> str:
+        # CharField would convert a JSON number to text.
+        if not isinstance(self.initial_data["receipt"], str):
+            raise serializers.ValidationError("Not a valid string.")
+        return receipt
+
 
 class EntitlementResultSerializer(serializers.Serializer[Any]):
     premium = serializers.BooleanField()

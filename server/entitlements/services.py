@@ -19,7 +19,7 @@ def find_premium_subscription(platform: str, receipt: str) -> Subscription | Non
     """
     # A socket timeout bounds neither DNS nor a series of requests, and Apple's client has a fixed
     # one of 30 s. Waiting on another thread bounds the whole check.
-    future = _get_executor(platform).submit(_fetch_subscriptions, platform, receipt)
+    future = get_executor(platform).submit(_fetch_subscriptions, platform, receipt)
     try:
         subscriptions = future.result(settings.STORE_TIMEOUT_SECONDS)
     except StoreUnavailableError:
@@ -48,6 +48,6 @@ def _fetch_subscriptions(platform: str, receipt: str) -> list[Subscription]:
 
 
 @cache
-def _get_executor(platform: str) -> ThreadPoolExecutor:
+def get_executor(platform: str) -> ThreadPoolExecutor:
     """Return the platform's own pool, so that one store's outage cannot starve the other."""
     return ThreadPoolExecutor(MAX_CONCURRENT_CHECKS, thread_name_prefix=f"store-{platform}")

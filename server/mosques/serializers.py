@@ -1,18 +1,11 @@
-from math import isnan
 from typing import Any
 
 from rest_framework import serializers
 
 
-def reject_nan(value: float) -> None:
-    """NaN passes the range validators, because every comparison with it is false."""
-    if isnan(value):
-        raise serializers.ValidationError("A finite number is required.")
-
-
 class MosqueQuerySerializer(serializers.Serializer[Any]):
-    lat = serializers.FloatField(min_value=-90, max_value=90, validators=[reject_nan])
-    lon = serializers.FloatField(min_value=-180, max_value=180, validators=[reject_nan])
+    lat = serializers.FloatField(min_value=-90, max_value=90)
+    lon = serializers.FloatField(min_value=-180, max_value=180)
 
 
 class MosqueSerializer(serializers.Serializer[Any]):

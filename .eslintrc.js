@@ -59,7 +59,20 @@ module.exports = {
         ],
       },
     },
-    {files: TEST_FILES, env: {jest: true}},
+    {
+      files: TEST_FILES,
+      env: {jest: true},
+      rules: {
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector:
+              "ExpressionStatement > CallExpression[callee.object.name='fc'][callee.property.name='assert']",
+            message: 'fc.assert returns a promise: await it.',
+          },
+        ],
+      },
+    },
     {
       files: ['src/**', 'App.tsx', 'index.js'],
       excludedFiles: TEST_FILES,

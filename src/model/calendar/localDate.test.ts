@@ -14,8 +14,8 @@ it.each([
   expect(addDays(date, dayCount)).toBe(expected);
 });
 
-it('counts the days that addDays added', () => {
-  fc.assert(
+it('counts the days that addDays added', async () => {
+  await fc.assert(
     fc.property(fc.integer({min: -20000, max: 20000}), dayCount => {
       expect(
         countDaysBetween('2027-01-08', addDays('2027-01-08', dayCount)),

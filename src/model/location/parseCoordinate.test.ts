@@ -21,8 +21,8 @@ it.each(['', '91', '43.65 W', '-43 N', '43 75', '43.65 12.5', 'Toronto'])(
   },
 );
 
-it('returns null or a latitude in range for any text', () => {
-  fc.assert(
+it('returns null or a latitude in range for any text', async () => {
+  await fc.assert(
     fc.property(fc.string({unit: fc.constantFrom(...'0189٩.,- °NS')}), text => {
       expect(
         Math.abs(parseCoordinate(text, 'latitude') ?? 0),

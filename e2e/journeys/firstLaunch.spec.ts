@@ -14,8 +14,8 @@ test('first launch to a log that survives a reload, against the real server', as
   await page.getByRole('button', {name: 'Not now'}).click();
 
   await expect(page.getByRole('timer')).toHaveText(/^2:(39|40):\d\d$/);
-  await page.getByRole('button', {name: 'Dhuhr, 1:15 PM, Not logged'}).click();
-  const loggedRow = page.getByRole('button', {name: 'Dhuhr, 1:15 PM, Prayed'});
+  await page.getByRole('button', {name: 'Dhuhr, Not logged, 1:15 PM'}).click();
+  const loggedRow = page.getByRole('button', {name: 'Dhuhr, Prayed, 1:15 PM'});
   await expect(loggedRow).toBeVisible();
 
   await page.reload();
@@ -47,6 +47,6 @@ test('a long press opens the sheet that saves a note', async ({page}) => {
   await page.getByRole('button', {name: 'Save'}).click();
 
   await expect(
-    page.getByRole('button', {name: 'Fajr, 4:20 AM, Prayed, has a note'}),
+    page.getByRole('button', {name: 'Fajr, Prayed, 4:20 AM, has a note'}),
   ).toBeVisible();
 });

@@ -14,10 +14,10 @@ describe('acceptance check 3: first log', () => {
   it('shows Fajr as Prayed after a tap', async () => {
     await renderApp({prepare: seedOnboardedUser});
 
-    await pressControl('Fajr, 4:20 AM, Not logged');
+    await pressControl('Fajr, Not logged, 4:20 AM');
 
     expect(
-      screen.getByRole('button', {name: /^Fajr, 4:20 AM, Prayed/}),
+      screen.getByRole('button', {name: /^Fajr, Prayed/}),
     ).toBeOnTheScreen();
   });
 
@@ -28,7 +28,7 @@ describe('acceptance check 3: first log', () => {
     await restartApp(services);
 
     expect(
-      screen.getByRole('button', {name: /^Fajr, 4:20 AM, Prayed/}),
+      screen.getByRole('button', {name: /^Fajr, Prayed/}),
     ).toBeOnTheScreen();
   });
 });

@@ -41,7 +41,7 @@ it("shows the date and times in the location's zone, not the phone's", async () 
 
   expect(screen.getByText('Today, Jan 9')).toBeOnTheScreen();
   expect(
-    screen.getByRole('button', {name: /^Dhuhr, 12:29 PM/}),
+    screen.getByRole('button', {name: /^Dhuhr, Not logged, 12:29 PM/}),
   ).toBeOnTheScreen();
 });
 

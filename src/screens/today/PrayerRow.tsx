@@ -55,10 +55,10 @@ export function PrayerRow({
       role="button"
       aria-label={formatter.formatList([
         name,
-        time,
-        isEstimated && t('today.estimate.label'),
-        iqama,
         status,
+        time,
+        iqama,
+        isEstimated && t('today.estimate.label'),
         hasNote && t('today.hasNote'),
       ])}
       aria-disabled={isDisabled}

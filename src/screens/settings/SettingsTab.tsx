@@ -1,8 +1,25 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {TabScreen} from '../../components';
+import {ListGroup, TabScreen} from '../../components';
+import {AboutSection} from '../about/AboutSection';
+import {FocusSettingsRow} from '../focus/FocusSettingsRow';
+import {PauseSettingsRow} from '../progress/PauseSettingsRow';
+import {RecordsSection} from '../records/RecordsSection';
+import {ReminderSettingsSection} from '../reminders/ReminderSettingsSection';
+import {SubscriptionRow} from '../subscription/SubscriptionRow';
 
 export function SettingsTab(): ReactNode {
   const {t} = useTranslation();
-  return <TabScreen title={t('common.tabs.SettingsTab')}>{null}</TabScreen>;
+  return (
+    <TabScreen title={t('common.tabs.SettingsTab')}>
+      <ReminderSettingsSection />
+      <ListGroup>
+        <SubscriptionRow />
+        <FocusSettingsRow />
+        <PauseSettingsRow />
+      </ListGroup>
+      <AboutSection />
+      <RecordsSection />
+    </TabScreen>
+  );
 }

@@ -1,0 +1,80 @@
+import {addMinutes} from '../calendar/duration';
+import {getIsoWeekday, listDates, type LocalDate} from '../calendar/localDate';
+import {createInstant} from '../calendar/timeZone';
+import {isPremium} from '../entitlement/entitlement';
+import {findCurrentOrNextRamadan, getRamadanStart} from '../ramadan/period';
+import {calculateDaySchedule} from '../schedule';
+import type {ReminderInputs} from './checkIn';
+import type {ReminderEvent} from './reminderEvent';
+
+const FAST_BOUNDARIES = {suhoor: 'fajr', iftar: 'maghrib'} as const;
+
+function listFastEvents(
+  date: LocalDate,
+  {configuration, calculation}: ReminderInputs,
+): ReminderEvent[] {
+  return configuration.fastReminders
+    .filter(({enabled}) => enabled)
+    .map(({kind, offsetMin}) => ({
+      kind,
+      firesAt: addMinutes(
+        calculateDaySchedule(date, calculation).times[FAST_BOUNDARIES[kind]],
+        -offsetMin,
+      ),
+      remainingMinutes: offsetMin,
+    }));
+}
+
+function listReadingEvents(
+  date: LocalDate,
+  hijriYear: number,
+  {now, configuration, calculation}: ReminderInputs,
+): ReminderEvent[] {
+  if (!isPremium(configuration.entitlement, now)) {
+    return [];
+  }
+  return configuration.readingBlocks
+    .filter(
+      block =>
+        block.hijriYear === hijriYear &&
+        block.days.includes(getIsoWeekday(date)),
+    )
+    .map(block => ({
+      kind: 'reading',
+      firesAt: createInstant(date, block.time, calculation.location.timeZone),
+      durationMinutes: block.durationMin,
+    }));
+}
+
+/** The suhoor, iftar and reading events of `date`. Empty outside the adjusted Ramadan. */
+export function listRamadanEvents(
+  date: LocalDate,
+  inputs: ReminderInputs,
+): ReminderEvent[] {
+  const {adjustedRamadans} = inputs.configuration;
+  const period = findCurrentOrNextRamadan(date, adjustedRamadans);
+  if (date < getRamadanStart(period)) {
+    return [];
+  }
+  return [
+    ...listFastEvents(date, inputs),
+    ...listReadingEvents(date, period.hijriYear, inputs),
+  ];
+}
+
+/** The first date of the current or next Ramadan that has an event after `instant`. */
+export function findRamadanEventDate(
+  instant: Date,
+  inputs: ReminderInputs,
+): LocalDate | undefined {
+  const {today, configuration} = inputs;
+  const period = findCurrentOrNextRamadan(
+    today,
+    configuration.adjustedRamadans,
+  );
+  return listDates(getRamadanStart(period), period.length).find(
+    date =>
+      date >= today &&
+      listRamadanEvents(date, inputs).some(({firesAt}) => firesAt > instant),
+  );
+}

@@ -3,6 +3,7 @@
 import csv
 import gzip
 import re
+import unicodedata
 import zlib
 from collections.abc import Iterable, Iterator
 from itertools import islice
@@ -140,7 +141,7 @@ def _parse_text(row: Row, column: str, max_length: int) -> str:
 
 
 def _parse_degrees(row: Row, column: str, limit: int) -> float:
-    text = row.values[column].translate(NUMBER_REPLACEMENTS)
+    text = unicodedata.normalize("NFKC", row.values[column]).translate(NUMBER_REPLACEMENTS)
     if not DECIMAL_PATTERN.fullmatch(text) or abs(float(text)) > limit:
         raise row.build_error(column, f"is not a decimal number from -{limit} to {limit}")
     return float(text)

@@ -7,10 +7,10 @@ from django.db.models import F, Q, QuerySet
 from django.db.models.functions import Cos, Power, Sin
 
 from core.geometry import EARTH_RADIUS_KM, Coordinates, calculate_distance_km
-from mosques.driving import estimate_drive_minutes
 from mosques.models import Mosque
 
-SEARCH_RADII_KM = (2, 8, 32, 128)
+PROBE_RADII_KM = (2, 8, 32)
+MAX_RADIUS_KM = 128
 NEAREST_COUNT = 20
 # The phone rounds its position to 2 decimals, an error of up to 0.8 km. Its true nearest
 # mosques all lie within twice that error beyond the rounded position's last one.
@@ -25,26 +25,15 @@ class NearbyMosque(NamedTuple):
     longitude: float
     distance_km: float
 
-    @property
-    def rounded_distance_km(self) -> float:
-        return round(self.distance_km, 3)
-
-    @property
-    def drive_minutes(self) -> int:
-        return estimate_drive_minutes(self.distance_km)
-
 
 def find_nearby_mosques(center: Coordinates) -> list[NearbyMosque]:
     """Return the NEAREST_COUNT nearest mosques and those in the rounding margin, nearest first."""
-    for radius_km in SEARCH_RADII_KM:
-        mosques = _find_within_radius(center, radius_km)
-        if len(mosques) >= NEAREST_COUNT:
-            last_distance_km = mosques[NEAREST_COUNT - 1].distance_km
-            cutoff_km = min(last_distance_km + ROUNDING_MARGIN_KM, SEARCH_RADII_KM[-1])
-            if cutoff_km > radius_km:
-                return _find_within_radius(center, cutoff_km)
-            return [mosque for mosque in mosques if mosque.distance_km <= cutoff_km]
-    return mosques
+    radius_km = _find_sufficient_radius(center)
+    mosques = list_by_distance(
+        Mosque.objects.filter(_build_bounding_box(center, radius_km)), center
+    )
+    cutoff_km = _calculate_cutoff_km([mosque.distance_km for mosque in mosques])
+    return [mosque for mosque in mosques if mosque.distance_km <= cutoff_km]
 
 
 def list_by_distance(mosques: QuerySet[Mosque], center: Coordinates) -> list[NearbyMosque]:
@@ -62,11 +51,22 @@ def list_by_distance(mosques: QuerySet[Mosque], center: Coordinates) -> list[Nea
     ]
 
 
-def _find_within_radius(center: Coordinates, radius_km: float) -> list[NearbyMosque]:
-    candidates = Mosque.objects.filter(_build_bounding_box(center, radius_km))
-    return [
-        mosque for mosque in list_by_distance(candidates, center) if mosque.distance_km <= radius_km
-    ]
+def _find_sufficient_radius(center: Coordinates) -> float:
+    """Return a radius in km that contains the whole result, reading only the index."""
+    all_positions = Mosque.objects.values_list("latitude", "longitude")
+    for radius_km in PROBE_RADII_KM:
+        positions = all_positions.filter(_build_bounding_box(center, radius_km))[:MAX_RESULT_COUNT]
+        if len(positions) >= NEAREST_COUNT:
+            # The cutoff of any subset of mosques is an upper bound of the true cutoff.
+            distances_km = (calculate_distance_km(center, Coordinates(*row)) for row in positions)
+            return _calculate_cutoff_km(sorted(distances_km))
+    return MAX_RADIUS_KM
+
+
+def _calculate_cutoff_km(sorted_distances_km: list[float]) -> float:
+    if len(sorted_distances_km) < NEAREST_COUNT:
+        return MAX_RADIUS_KM
+    return min(sorted_distances_km[NEAREST_COUNT - 1] + ROUNDING_MARGIN_KM, MAX_RADIUS_KM)
 
 
 def _build_bounding_box(center: Coordinates, radius_km: float) -> Q:

@@ -37,7 +37,10 @@ class SearchTerm(models.Model):
 
     class Meta:
         indexes = [
-            models.Index(fields=["key", "score"], name="term_key_score"),
+            models.Index(
+                fields=["key", "score", "is_alternate", "arabic_name", "place"],
+                name="term_key_covering",
+            ),
             # A short prefix matches thousands of keys. This index yields them best first.
             models.Index(fields=["initial", "score", "key"], name="term_initial_score_key"),
         ]

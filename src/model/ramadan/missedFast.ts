@@ -14,3 +14,13 @@ export interface MissedFast {
   reason: (typeof MISSED_FAST_REASONS)[number] | null;
   madeUpOn: LocalDate | null;
 }
+
+/** `id` is null until the fast is saved, and `date` is empty until one is chosen. */
+export type MissedFastDraft = Omit<MissedFast, 'id'> & {id: string | null};
+
+export function createFastDraft(
+  hijriYear: number,
+  date: LocalDate,
+): MissedFastDraft {
+  return {id: null, hijriYear, date, reason: null, madeUpOn: null};
+}

@@ -4,7 +4,12 @@ import {
   RAMADAN_MONTH,
   type HijriDate,
 } from '../calendar/hijri';
-import {addDays, countDaysBetween, type LocalDate} from '../calendar/localDate';
+import {
+  addDays,
+  countDaysBetween,
+  listDates,
+  type LocalDate,
+} from '../calendar/localDate';
 import {clamp} from '../schedule/numeric';
 
 export interface RamadanPeriod {
@@ -16,6 +21,8 @@ export interface RamadanPeriod {
 }
 
 export const MAX_RAMADAN_SHIFT_DAYS = 2;
+export const RAMADAN_LENGTHS = [29, 30] as const;
+const NEAR_RAMADAN_DAYS = 30;
 const TABULAR_RAMADAN_LENGTH = 30;
 const MONTHS_PER_YEAR = 12;
 
@@ -80,6 +87,56 @@ export function getRamadanEnd(period: RamadanPeriod): LocalDate {
   return addDays(getRamadanStart(period), period.length - 1);
 }
 
+export function listRamadanDates(period: RamadanPeriod): LocalDate[] {
+  return listDates(getRamadanStart(period), period.length);
+}
+
+/** Days from the estimated start to the start in use. */
+export function getRamadanShiftDays(period: RamadanPeriod): number {
+  return countDaysBetween(period.estimatedStart, getRamadanStart(period));
+}
+
+/** A confirmed period is one that the user saved with the dates of the estimate. */
+export function getRamadanStatus(
+  period: RamadanPeriod,
+): 'estimated' | 'confirmed' | 'adjusted' {
+  if (!isRamadanAdjusted(period)) {
+    return 'estimated';
+  }
+  return getRamadanShiftDays(period) === 0 &&
+    period.length === TABULAR_RAMADAN_LENGTH
+    ? 'confirmed'
+    : 'adjusted';
+}
+
+/** Zero on the first day of `period`, and negative after it. */
+export function countDaysUntilRamadan(
+  today: LocalDate,
+  period: RamadanPeriod,
+): number {
+  return countDaysBetween(today, getRamadanStart(period));
+}
+
+/** True during `period` and in the month before it. */
+export function isRamadanNear(
+  today: LocalDate,
+  period: RamadanPeriod,
+): boolean {
+  return (
+    countDaysUntilRamadan(today, period) <= NEAR_RAMADAN_DAYS &&
+    today <= getRamadanEnd(period)
+  );
+}
+
+/** 1 to `period.length`, or null outside `period`. */
+export function getDayNumberInPeriod(
+  date: LocalDate,
+  period: RamadanPeriod,
+): number | null {
+  const dayNumber = countDaysBetween(getRamadanStart(period), date) + 1;
+  return dayNumber >= 1 && dayNumber <= period.length ? dayNumber : null;
+}
+
 /** The earliest period that ends on or after `today`. */
 export function findCurrentOrNextRamadan(
   today: LocalDate,
@@ -106,10 +163,10 @@ export function getRamadanDayNumber(
   date: LocalDate,
   adjustedRamadans: readonly RamadanPeriod[],
 ): number | null {
-  const start = getRamadanStart(
+  return getDayNumberInPeriod(
+    date,
     findCurrentOrNextRamadan(date, adjustedRamadans),
   );
-  return date >= start ? countDaysBetween(start, date) + 1 : null;
 }
 
 function getMonthIndex(year: number, month: number): number {

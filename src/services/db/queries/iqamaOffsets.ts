@@ -1,3 +1,4 @@
+import {eq} from 'drizzle-orm';
 import type {IqamaOffset} from '../../../model/schedule/iqama';
 import type {Connection} from '../Database';
 import {iqamaOffsets} from '../schema';
@@ -16,4 +17,17 @@ export async function saveIqamaOffset(
     .insert(iqamaOffsets)
     .values(offset)
     .onConflictDoUpdate({target: iqamaOffsets.prayer, set: offset});
+}
+
+export async function deleteIqamaOffset(
+  connection: Connection,
+  prayer: IqamaOffset['prayer'],
+): Promise<void> {
+  await connection.delete(iqamaOffsets).where(eq(iqamaOffsets.prayer, prayer));
+}
+
+export async function deleteAllIqamaOffsets(
+  connection: Connection,
+): Promise<void> {
+  await connection.delete(iqamaOffsets);
 }

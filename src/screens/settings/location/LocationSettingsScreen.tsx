@@ -1,0 +1,36 @@
+import Lock from 'lucide-react-native/icons/lock';
+import {type ReactNode, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Footnote, Screen, Section} from '../../../components';
+import {useRelocation} from '../../../hooks/settings/useRelocation';
+import {useConfiguration} from '../../../hooks/useConfiguration';
+import {LocationPicker} from '../../shared/location/LocationPicker';
+import {CurrentLocation} from './CurrentLocation';
+import {RelocationSheet} from './RelocationSheet';
+
+export function LocationSettingsScreen(): ReactNode {
+  const {t} = useTranslation();
+  const {calculation} = useConfiguration();
+  const flow = useRelocation();
+  const [isSearching, setIsSearching] = useState(false);
+  return (
+    <Screen title={t('settings.location.title')}>
+      {calculation !== null && !isSearching && (
+        <CurrentLocation calculation={calculation} />
+      )}
+      <Section
+        title={t(`settings.location.${calculation ? 'change' : 'choose'}`)}>
+        <LocationPicker
+          onPick={flow.startRelocation}
+          onSearchingChange={setIsSearching}
+        />
+      </Section>
+      <Footnote icon={Lock} text={t('settings.location.privacy')} />
+      <RelocationSheet
+        relocation={flow.pendingRelocation}
+        onConfirm={flow.confirmRelocation}
+        onClose={flow.cancelRelocation}
+      />
+    </Screen>
+  );
+}

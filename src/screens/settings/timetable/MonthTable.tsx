@@ -1,0 +1,108 @@
+import {type ComponentRef, type ReactNode, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {type LayoutChangeEvent, ScrollView} from 'react-native';
+import {Box, Card, Divider, Text} from '../../../components';
+import {useFormatter} from '../../../hooks/useFormatter';
+import type {LocalDate} from '../../../model/calendar/localDate';
+import type {TimetableDay} from '../../../model/settings/timetable';
+import {useIsNarrowLayout} from '../../../theme';
+import {describeHijriMonth} from '../describeSettings';
+import {MAX_HEADER_FONT_SCALE, TableColumns} from './TableColumns';
+import {TimetableRow} from './TimetableRow';
+
+interface MonthTableProps {
+  days: readonly TimetableDay[];
+  today: LocalDate;
+  /** Scrolled into view when it is one of `days`. */
+  initialDate: LocalDate;
+  timeZone: string;
+}
+
+/** The space that stays visible above the row of `initialDate`. */
+const SCROLL_MARGIN_POINTS = 96;
+
+export function MonthTable({
+  days,
+  today,
+  initialDate,
+  timeZone,
+}: MonthTableProps): ReactNode {
+  const formatter = useFormatter();
+  // In a narrow layout each row names its Hijri month.
+  const hasMonthHeadings = !useIsNarrowLayout();
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+
+  function scrollToRow({nativeEvent}: LayoutChangeEvent): void {
+    scrollViewRef.current?.scrollTo({
+      y: Math.max(0, nativeEvent.layout.y - SCROLL_MARGIN_POINTS),
+      animated: false,
+    });
+  }
+
+  return (
+    <Card
+      flex={1}
+      padding="none"
+      marginHorizontal="sm"
+      marginBottom="xs"
+      overflow="hidden">
+      <ColumnHeadings />
+      <Divider />
+      <ScrollView ref={scrollViewRef} tabIndex={0}>
+        <Box padding="xs">
+          {days.map((day, index) => (
+            <Box
+              key={day.date}
+              onLayout={day.date === initialDate ? scrollToRow : undefined}>
+              {hasMonthHeadings && (index === 0 || day.hijriDate.day === 1) && (
+                <Box padding="sm" paddingBottom="xs">
+                  <Text role="heading" variant="micro" color="accent">
+                    {describeHijriMonth(day.hijriDate, formatter)}
+                  </Text>
+                </Box>
+              )}
+              <TimetableRow
+                day={day}
+                isToday={day.date === today}
+                timeZone={timeZone}
+              />
+            </Box>
+          ))}
+        </Box>
+      </ScrollView>
+    </Card>
+  );
+}
+
+/** Hidden from screen readers, since each row's label names its times. */
+function ColumnHeadings(): ReactNode {
+  const {t} = useTranslation();
+  const hasDateColumn = !useIsNarrowLayout();
+  return (
+    <Box aria-hidden paddingHorizontal="xs" paddingVertical="sm">
+      <TableColumns
+        dateCell={
+          hasDateColumn && (
+            <>
+              <Text variant="micro" color="textMuted">
+                {t('settings.timetable.date')}
+              </Text>
+              <Text variant="micro" color="accent">
+                {t('settings.timetable.hijri')}
+              </Text>
+            </>
+          )
+        }
+        renderCell={event => (
+          <Text
+            variant="micro"
+            color="textMuted"
+            align="center"
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+            {t(`common.prayers.${event}`)}
+          </Text>
+        )}
+      />
+    </Box>
+  );
+}

@@ -1,0 +1,74 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Box, Text} from '../../../components';
+import {useFormatter} from '../../../hooks/useFormatter';
+import {
+  getIsoWeekday,
+  isFriday,
+  splitLocalDate,
+} from '../../../model/calendar/localDate';
+import type {TimetableDay} from '../../../model/settings/timetable';
+import {type ColorName, useIsNarrowLayout} from '../../../theme';
+import {TABLE_EVENTS, TableColumns} from './TableColumns';
+
+interface TimetableRowProps {
+  day: TimetableDay;
+  isToday: boolean;
+  timeZone: string;
+}
+
+export function TimetableRow({
+  day: {date, hijriDate, times, estimates},
+  isToday,
+  timeZone,
+}: TimetableRowProps): ReactNode {
+  const {t} = useTranslation();
+  const formatter = useFormatter();
+  const isNarrow = useIsNarrowLayout();
+  const fullHijriDate = formatter.formatHijriDate(hijriDate);
+  const weekdayBackground = isFriday(date) ? 'surfaceTint' : 'transparent';
+  const getTextColor = (color: ColorName): ColorName =>
+    isToday ? 'onPrimary' : color;
+  return (
+    <Box
+      accessible
+      role="group"
+      aria-label={formatter.formatList([
+        isToday && t('settings.timetable.today'),
+        formatter.formatDate(date, 'withWeekday'),
+        fullHijriDate,
+        ...TABLE_EVENTS.flatMap(event => [
+          `${t(`common.prayers.${event}`)} ${formatter.formatTime(times[event], timeZone)}`,
+          estimates[event] !== null && t('today.estimate.label'),
+        ]),
+      ])}
+      paddingVertical={isNarrow ? 'sm' : 'xs'}
+      borderRadius="tile"
+      backgroundColor={isToday ? 'primary' : weekdayBackground}>
+      <TableColumns
+        dateCell={
+          <>
+            <Text variant="small" color={getTextColor('text')}>
+              {t('settings.timetable.weekdayAndDay', {
+                weekday: formatter.formatShortWeekday(getIsoWeekday(date)),
+                day: splitLocalDate(date).day,
+              })}
+            </Text>
+            <Text variant="micro" color={getTextColor('accent')}>
+              {isNarrow ? fullHijriDate : formatter.formatNumber(hijriDate.day)}
+            </Text>
+          </>
+        }
+        renderCell={event => (
+          <Text
+            variant="caption"
+            align="center"
+            color={getTextColor(event === 'sunrise' ? 'textMuted' : 'text')}>
+            {formatter.formatShortTime(times[event], timeZone)}
+            {estimates[event] !== null && '*'}
+          </Text>
+        )}
+      />
+    </Box>
+  );
+}

@@ -1,0 +1,62 @@
+import {type RouteProp, useRoute} from '@react-navigation/native';
+import {type ReactNode, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Pill, Screen} from '../../../components';
+import {useToday} from '../../../hooks/useToday';
+import {
+  findMostEstimatedDay,
+  getMonthStart,
+  listTimetableDays,
+} from '../../../model/settings/timetable';
+import {EstimateNotice} from '../../today/EstimateNotice';
+import {type CalculationProps, LocationGate} from '../LocationGate';
+import type {SettingsParamList} from '../routes';
+import {MonthStepper} from './MonthStepper';
+import {MonthTable} from './MonthTable';
+
+export function TimetableScreen(): ReactNode {
+  const {t} = useTranslation();
+  return (
+    <LocationGate title={t('settings.timetable.title')}>
+      {calculation => <Timetable calculation={calculation} />}
+    </LocationGate>
+  );
+}
+
+function Timetable({calculation}: CalculationProps): ReactNode {
+  const {t} = useTranslation();
+  const {params} = useRoute<RouteProp<SettingsParamList, 'Timetable'>>();
+  const today = useToday();
+  const [monthStart, setMonthStart] = useState(getMonthStart(params.date));
+  const days = useMemo(
+    () => listTimetableDays(monthStart, calculation),
+    [monthStart, calculation],
+  );
+  const estimatedDay = findMostEstimatedDay(days);
+  const isCurrentMonth = monthStart === getMonthStart(today);
+  return (
+    <Screen
+      title={t('settings.timetable.title')}
+      isScrollable={false}
+      headerAccessory={
+        !isCurrentMonth && (
+          <Pill
+            label={t('settings.timetable.today')}
+            onPress={() => setMonthStart(getMonthStart(today))}
+          />
+        )
+      }
+      pinnedHeader={
+        <MonthStepper monthStart={monthStart} onChange={setMonthStart} />
+      }>
+      <MonthTable
+        key={monthStart}
+        days={days}
+        today={today}
+        initialDate={isCurrentMonth ? today : params.date}
+        timeZone={calculation.location.timeZone}
+      />
+      {estimatedDay && <EstimateNotice schedule={estimatedDay} />}
+    </Screen>
+  );
+}

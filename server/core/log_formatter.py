@@ -4,6 +4,8 @@ import re
 import traceback
 
 QUERY_STRING_PATTERN = re.compile(r"\?.*?(?= HTTP/\d|$)", re.DOTALL)
+# gunicorn continues this message with the client address and part of the request.
+INVALID_REQUEST_PATTERN = re.compile(r"(?<=^Invalid request) from .*", re.DOTALL)
 
 
 class RedactingFormatter(logging.Formatter):
@@ -11,7 +13,8 @@ class RedactingFormatter(logging.Formatter):
 
     def format(self, record: logging.LogRecord) -> str:
         redacted_record = copy.copy(record)
-        redacted_record.msg = QUERY_STRING_PATTERN.sub("", record.getMessage())
+        message = INVALID_REQUEST_PATTERN.sub("", record.getMessage())
+        redacted_record.msg = QUERY_STRING_PATTERN.sub("", message)
         redacted_record.args = None
         if record.exc_info and record.exc_info[0]:
             exception_type, _, exception_traceback = record.exc_info

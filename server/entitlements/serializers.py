@@ -4,7 +4,9 @@ from rest_framework import serializers
 
 
 class EntitlementRequestSerializer(serializers.Serializer[Any]):
-    platform = serializers.ChoiceField(["ios", "android"])
+    platform = serializers.ChoiceField(
+        ["ios", "android"], error_messages={"invalid_choice": "Must be ios or android."}
+    )
     receipt = serializers.CharField(
         min_length=1, help_text="StoreKit 2 signed transaction, or Google Play purchase token."
     )

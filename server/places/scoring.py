@@ -28,7 +28,7 @@ MINOR_AIRPORT_PENALTY = 300
 AIRPORT_INNER_WORD_PENALTY = 50
 
 # A typed IATA code ranks as the prefix of a city with this population does.
-HUB_CODE_POPULATION = 1_500_000
+HUB_CODE_POPULATION = 3_000_000
 MINOR_CODE_POPULATION = 250_000
 # "SYD" is also a prefix of Sydney. The airport leads, and its city follows.
 OWN_CITY_CODE_BONUS = 25

@@ -42,6 +42,7 @@ def test_reports_an_unknown_host(client):
         pytest.param("[" * 60_000, JSON, (400, "parse_error"), id="deeply nested"),
         pytest.param("[]", JSON, (400, "invalid_request"), id="not an object"),
         pytest.param('{"platform":"web","receipt":"a"}', JSON, (400, "invalid_request"), id="web"),
+        pytest.param(r'{"platform":"\ud800"}', JSON, (400, "invalid_request"), id="surrogate"),
         pytest.param("{}".ljust(65_536), JSON, (400, "invalid_request"), id="64 KB"),
         pytest.param("{}".ljust(65_537), JSON, (413, "body_too_large"), id="over 64 KB"),
         pytest.param("a", "text/plain", (415, "unsupported_media_type"), id="not JSON"),

@@ -6,7 +6,7 @@ import subprocess
 import sys
 from contextlib import contextmanager
 from pathlib import Path
-from urllib.parse import quote
+from urllib.parse import quote, urlsplit
 
 import jwt
 import pytest
@@ -139,6 +139,9 @@ def test_logs_requests_without_their_values(server_variables, tmp_path):
         send_request(f"{base_url}/unknown?q=Timbuktu")
         send_request(f"{base_url}/mosques?lat=16.77&lon=-3.01")
         send_request(f"{base_url}/entitlement/check", {"platform": "android", "receipt": "s3cret"})
+        with socket.create_connection(("127.0.0.1", urlsplit(base_url).port)) as client_socket:
+            client_socket.sendall(b"GET /geocode?q=Unescaped Timbuktu HTTP/1.1\r\n\r\n")
+            client_socket.recv(4096)
 
     log = log_path.read_text()
     assert "GET /geocode 200" in log

@@ -111,6 +111,7 @@ def test_answers_arabic_with_the_matched_name(list_matches, query, expected_name
         ("lhr", "LHR", "London"),
         ("heathrow", "LHR", "London"),
         ("SYD", "SYD", "Sydney"),
+        ("ord", "ORD", "Chicago"),
         ("ist", "IST", "Istanbul"),
         ("dubai airport", "DXB", "Dubai"),
         ("مطار جدة", "JED", "جدة"),

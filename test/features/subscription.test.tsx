@@ -1,0 +1,115 @@
+import {act, screen} from '@testing-library/react-native';
+import {seedOnboardedUser, seedPremium} from '../../dev/scenarios/seeds';
+import {
+  stubEntitlementCheck,
+  SUBSCRIPTION_SCENARIOS,
+} from '../../dev/scenarios/subscription';
+import {advanceTime, pressControl, renderApp, resumeApp} from '../renderApp';
+
+describe('the 7-day limit, with the server unreachable', () => {
+  let services;
+  beforeEach(async () => {
+    services = await renderApp({
+      now: '2027-05-01T12:00:00Z',
+      prepare: fakeServices =>
+        Promise.all([
+          seedOnboardedUser(fakeServices),
+          seedPremium(fakeServices),
+        ]),
+    });
+  });
+
+  it.each([
+    ['keeps premium a minute before it', '2027-05-08T11:59:00Z', 'Travel'],
+    ['turns premium off at it', '2027-05-08T12:00:00Z', 'Travel, Premium'],
+  ])('%s', async (_description, now, name) => {
+    await resumeApp(now);
+
+    expect(screen.getByRole('button', {name})).toBeOnTheScreen();
+  });
+
+  it('asks for a connection instead of another payment', async () => {
+    await resumeApp('2027-05-09T12:00:00Z');
+
+    await pressControl('Travel, Premium');
+
+    expect(screen.getByText('Premium needs a connection')).toBeOnTheScreen();
+    expect(screen.queryByText(/^Subscribe for/)).toBeNull();
+  });
+
+  it('turns premium on again at the first successful check', async () => {
+    await resumeApp('2027-05-09T12:00:00Z');
+
+    stubEntitlementCheck(services);
+    await resumeApp();
+
+    expect(screen.getByRole('button', {name: 'Travel'})).toBeOnTheScreen();
+  });
+});
+
+describe('the subscription screen', () => {
+  const activeScenario = SUBSCRIPTION_SCENARIOS['subscription-active'];
+
+  it.each([
+    ['ios', 'https://apps.apple.com/account/subscriptions'],
+    [
+      'android',
+      'https://play.google.com/store/account/subscriptions?sku=app.sukun.premium.yearly&package=app.sukun',
+    ],
+  ])("opens the store's management page on %s", async (platform, url) => {
+    const {fakes} = await renderApp({
+      ...activeScenario,
+      prepare: services =>
+        activeScenario.prepare(Object.assign(services, {platform})),
+    });
+
+    await pressControl(/^Manage in/);
+
+    expect(fakes.device.openedUrls).toEqual([url]);
+  });
+
+  it('follows a plan change made in the store', async () => {
+    const {fakes} = await renderApp(activeScenario);
+
+    await act(async () => fakes.billing.emitPurchase('monthly'));
+    await advanceTime();
+
+    expect(screen.getByText('Monthly plan')).toBeOnTheScreen();
+    expect(screen.getByText('Paid until Jun 11, 2027')).toBeOnTheScreen();
+  });
+
+  it('shows a refund as the end of the subscription', async () => {
+    const {api} = await renderApp(activeScenario);
+    api.checkEntitlement = async () => ({
+      premium: false,
+      expiresAt: null,
+      productId: null,
+    });
+
+    await resumeApp('2027-05-14T12:00:00-04:00');
+
+    expect(screen.getByText('Ended May 14, 2027')).toBeOnTheScreen();
+  });
+
+  it('restores from the stored receipt when the store lists nothing', async () => {
+    await renderApp(activeScenario);
+
+    await pressControl('Restore purchases');
+
+    expect(screen.getByText('Subscription restored')).toBeOnTheScreen();
+  });
+
+  it('shows only the new plan after a lapsed user subscribes again', async () => {
+    stubEntitlementCheck(
+      await renderApp(SUBSCRIPTION_SCENARIOS['subscription-lapsed']),
+    );
+    await pressControl('Restore purchases');
+    expect(screen.getByText('Nothing to restore')).toBeOnTheScreen();
+
+    await pressControl('See plans');
+    await pressControl(/^Subscribe for/);
+
+    expect(screen.getByText('Paid until May 11, 2028')).toBeOnTheScreen();
+    expect(screen.queryByText('Nothing to restore')).toBeNull();
+  });
+});

@@ -1,0 +1,83 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Box, GradientCard, Pill, Row, Text} from '../../../components';
+import {useFormatter} from '../../../hooks/useFormatter';
+import {getLocalDate} from '../../../model/calendar/timeZone';
+import type {Flight, FlightPrayer} from '../../../model/flight';
+import {
+  type FlightEndpoint,
+  type FlightPlan,
+  getArrivalTime,
+} from '../../../model/travel/flightPlan';
+import {RouteArc} from './RouteArc';
+
+interface RouteCardProps {
+  plan: FlightPlan;
+  flight: Flight;
+  prayers: readonly FlightPrayer[];
+}
+
+interface EndpointLabelProps {
+  endpoint: FlightEndpoint;
+  instant: Date;
+  align: 'start' | 'end';
+}
+
+export function RouteCard({plan, flight, prayers}: RouteCardProps): ReactNode {
+  const {t} = useTranslation();
+  const formatter = useFormatter();
+  const {durationMinutes} = flight;
+  return (
+    <GradientCard gradient="twilight" padding="lg" gap="xs">
+      <RouteArc prayers={prayers} durationMinutes={durationMinutes}>
+        <Pill
+          tone="sky"
+          label={t('travel.flight.totalDuration', {
+            duration: formatter.formatDuration(durationMinutes),
+          })}
+        />
+      </RouteArc>
+      <Row alignItems="flex-start" gap="md">
+        <EndpointLabel
+          endpoint={plan.origin}
+          instant={flight.departsAt}
+          align="start"
+        />
+        <EndpointLabel
+          endpoint={plan.destination}
+          instant={getArrivalTime(flight)}
+          align="end"
+        />
+      </Row>
+    </GradientCard>
+  );
+}
+
+function EndpointLabel({
+  endpoint: {location, airportCode},
+  instant,
+  align,
+}: EndpointLabelProps): ReactNode {
+  const {t} = useTranslation();
+  const formatter = useFormatter();
+  const city = formatter.formatLocationName(location);
+  const time = formatter.formatTime(instant, location.timeZone);
+  return (
+    <Box accessible flex={1}>
+      <Box minHeight={40} justifyContent="center">
+        <Text
+          variant={airportCode ? 'title' : 'heading'}
+          color="onSky"
+          align={align}>
+          {airportCode ?? city}
+        </Text>
+      </Box>
+      <Text variant="caption" color="onSky" align={align}>
+        {airportCode ? t('travel.flight.cityAndTime', {city, time}) : time}
+      </Text>
+      <Text variant="caption" color="onSkyMuted" align={align}>
+        {formatter.formatDate(getLocalDate(instant, location.timeZone))}
+      </Text>
+    </Box>
+  );
+}

@@ -1,0 +1,77 @@
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, useWindowDimensions} from 'react-native';
+import {
+  Banner,
+  Box,
+  Card,
+  Skeleton,
+  SkeletonBlock,
+  SkyScene,
+} from '../../../components';
+import {useMapLoading} from '../../../hooks/travel/useMapLoading';
+import type {Coordinates} from '../../../model/schedule';
+import {useTheme} from '../../../theme';
+
+interface MosqueMapProps {
+  coordinates: Coordinates;
+  name: string;
+}
+
+const MIN_HEIGHT_POINTS = 160;
+/** The height of everything else on the screen, which the map leaves in view. */
+const RESERVED_HEIGHT_POINTS = 420;
+const ILLUSTRATION_ASPECT_RATIO = 1.7;
+
+/** The Google map, or an illustration in a build with no Maps key. */
+export function MosqueMap({coordinates, name}: MosqueMapProps): ReactNode {
+  const {t} = useTranslation();
+  const {colors, isDark} = useTheme();
+  const {MapView, status, markLoaded, retryLoading} = useMapLoading();
+  const height = Math.max(
+    MIN_HEIGHT_POINTS,
+    useWindowDimensions().height - RESERVED_HEIGHT_POINTS,
+  );
+
+  if (MapView === null) {
+    return (
+      <Box
+        aspectRatio={ILLUSTRATION_ASPECT_RATIO}
+        borderRadius="card"
+        overflow="hidden">
+        <SkyScene phase={isDark ? 'dusk' : 'morning'} arcFraction={0.1} />
+      </Box>
+    );
+  }
+  if (status === 'failed') {
+    return (
+      <Banner
+        icon={MapPinOff}
+        title={t('travel.mosque.mapFailedTitle')}
+        message={t('travel.mosque.mapFailedMessage')}
+        actions={[{label: t('common.retry'), onPress: retryLoading}]}
+      />
+    );
+  }
+  return (
+    <Card height={height} padding="none" overflow="hidden" style={styles.map}>
+      <MapView
+        coordinates={coordinates}
+        markerTitle={name}
+        markerColor={colors.primary}
+        isDark={isDark}
+        onLoad={markLoaded}
+      />
+      {status === 'loading' && (
+        <Box backgroundColor="surface" style={StyleSheet.absoluteFill}>
+          <Skeleton>
+            <SkeletonBlock height={height} />
+          </Skeleton>
+        </Box>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({map: {direction: 'ltr'}});

@@ -1,0 +1,53 @@
+import {normalizeDegrees} from '../geo/angle';
+import type {Coordinates} from '../geo/coordinates';
+import {calculateKaabaDistanceKm, calculateQiblaBearing} from './bearing';
+import {calculateDeclination} from './declination';
+
+const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
+
+/** Covers the Sacred Mosque, and the coordinates that a city search returns for Makkah. */
+const AT_KAABA_RADIUS_KM = 0.5;
+/** Within it, a position error of 2.5 km can change the bearing by more than 5°. */
+const NEAR_KAABA_RADIUS_KM = 25;
+
+type CompassPoint = (typeof COMPASS_POINTS)[number];
+type Proximity = 'atKaaba' | 'near' | 'far';
+
+export interface QiblaTarget {
+  /** Clockwise from true north. */
+  bearingDegrees: number;
+  declinationDegrees: number;
+  distanceKm: number;
+  proximity: Proximity;
+}
+
+function getProximity(distanceKm: number): Proximity {
+  if (distanceKm < AT_KAABA_RADIUS_KM) {
+    return 'atKaaba';
+  }
+  return distanceKm < NEAR_KAABA_RADIUS_KM ? 'near' : 'far';
+}
+
+export function calculateQiblaTarget(
+  position: Coordinates,
+  now: Date,
+): QiblaTarget {
+  const distanceKm = calculateKaabaDistanceKm(position);
+  return {
+    bearingDegrees: calculateQiblaBearing(position),
+    declinationDegrees: calculateDeclination(position, now),
+    distanceKm,
+    proximity: getProximity(distanceKm),
+  };
+}
+
+/** The nearest whole degree in [0, 359]. */
+export function roundBearing(degrees: number): number {
+  return normalizeDegrees(Math.round(degrees));
+}
+
+export function getCompassPoint(bearingDegrees: number): CompassPoint {
+  const index = Math.round((bearingDegrees / 360) * COMPASS_POINTS.length);
+  // A bearing just below 360° rounds to the index after the last.
+  return COMPASS_POINTS[index] ?? 'n';
+}

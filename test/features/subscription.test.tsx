@@ -47,6 +47,35 @@ describe('the 7-day limit, with the server unreachable', () => {
   });
 });
 
+describe('the Settings row', () => {
+  it('shows the plan and its expiry, and opens the subscription', async () => {
+    await renderApp(SUBSCRIPTION_SCENARIOS['subscription-settings-row']);
+
+    await pressControl('Subscription, Paid until May 11, 2028, Yearly');
+
+    expect(screen.getByText('Yearly plan')).toBeOnTheScreen();
+  });
+
+  it('opens the paywall for a free user', async () => {
+    await renderApp({prepare: seedOnboardedUser, tab: 'SettingsTab'});
+
+    await pressControl('Subscription, Free');
+
+    expect(screen.getByText('Subscribe for $19.99 a year')).toBeOnTheScreen();
+  });
+});
+
+it('recovers the subscription when onboarding ends after all data was deleted', async () => {
+  const services = await renderApp({prepare: stubEntitlementCheck});
+  // The store has the purchase, and the empty database has no receipt.
+  await services.billing.purchase('app.sukun.premium.yearly');
+
+  await act(() => seedOnboardedUser(services));
+  await advanceTime();
+
+  expect(screen.getByRole('button', {name: 'Travel'})).toBeOnTheScreen();
+});
+
 describe('the subscription screen', () => {
   const activeScenario = SUBSCRIPTION_SCENARIOS['subscription-active'];
 

@@ -7,7 +7,13 @@ import {
   stubEntitlementCheck,
   SUBSCRIPTION_SCENARIOS,
 } from '../../dev/scenarios/subscription';
-import {advanceTime, pressControl, renderApp, restartApp} from '../renderApp';
+import {
+  advanceTime,
+  pressControl,
+  renderApp,
+  restartApp,
+  resumeApp,
+} from '../renderApp';
 
 const SUBSCRIBE_LABEL = 'Subscribe for $19.99 a year';
 
@@ -85,6 +91,34 @@ describe('purchase', () => {
     expectTodayWithPremium();
   });
 
+  it('sells no second plan while a payment is pending', async () => {
+    const {fakes} = await renderPaywall('pending');
+    const purchase = jest.spyOn(fakes.billing, 'purchase');
+    await pressControl(SUBSCRIBE_LABEL);
+
+    await pressControl(/^Monthly/, 'radio');
+    await pressControl('Subscribe for $2.99 a month');
+
+    expect(purchase).toHaveBeenCalledTimes(1);
+  });
+
+  it('recovers a receipt that the server refused at first', async () => {
+    const {api} = await renderPaywall();
+    jest
+      .spyOn(api, 'checkEntitlement')
+      .mockResolvedValueOnce({
+        premium: false,
+        expiresAt: null,
+        productId: null,
+      });
+    await pressControl(SUBSCRIBE_LABEL);
+    expect(screen.getByText('No active subscription found')).toBeOnTheScreen();
+
+    await resumeApp();
+
+    expectTodayWithPremium();
+  });
+
   it('charges once when the receipt could not be saved at first', async () => {
     const {fakes} = await renderPaywall();
     const purchase = jest.spyOn(fakes.billing, 'purchase');
@@ -127,6 +161,14 @@ describe('a payment that the server has not verified', () => {
       expectTodayWithPremium();
     },
   );
+
+  it('reports a manual check that fails again', async () => {
+    await pressControl('Check now');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      "Couldn't check your subscription",
+    );
+  });
 
   it('is retried after 10, 30 and 70 s', async () => {
     const checkEntitlement = jest.spyOn(services.api, 'checkEntitlement');

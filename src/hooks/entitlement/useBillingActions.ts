@@ -1,4 +1,5 @@
 import {useRef} from 'react';
+import {useTranslation} from 'react-i18next';
 import type {BillingOutcome} from '../../model/entitlement/billingOutcome';
 import type {Plan} from '../../model/entitlement/plan';
 import {
@@ -7,6 +8,7 @@ import {
   retryVerification,
 } from '../../services/billing/purchasing';
 import type {Services} from '../../services/Services';
+import {showToast} from '../../stores/toastStore';
 import {useWrite} from '../useWrite';
 
 type BillingRequest =
@@ -37,19 +39,28 @@ function runRequest(
 }
 
 export function useBillingActions(): BillingActions {
+  const {t} = useTranslation();
   const {mutate, data, isPending, variables} = useWrite(runRequest);
   const isRunning = useRef(false);
 
   // A second tap can arrive before the render that disables the button.
   function startRequest(request: BillingRequest): void {
-    if (!isRunning.current) {
-      isRunning.current = true;
-      mutate(request, {
-        onSettled: () => {
-          isRunning.current = false;
-        },
-      });
+    if (isRunning.current) {
+      return;
     }
+    isRunning.current = true;
+    mutate(request, {
+      onSettled: outcome => {
+        isRunning.current = false;
+        // Nothing else on the screen changes when a repeated check fails.
+        if (request.type === 'verification' && outcome === 'checkUnavailable') {
+          showToast({
+            message: t('subscription.notices.checkUnavailable.title'),
+            tone: 'error',
+          });
+        }
+      },
+    });
   }
 
   return {

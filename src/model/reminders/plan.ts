@@ -9,7 +9,7 @@ import {REMINDER_KINDS, type ReminderEvent} from './reminderEvent';
 const PLAN_DAYS = 7;
 const EARLIEST_RENEWAL_TIME = '12:00';
 
-export interface PlanLimits {
+interface PlanLimits {
   /** The most future reminders in a plan, not counting the renewal notice. */
   maxReminderCount: number;
   /** How long after its time the system can still deliver a reminder. */

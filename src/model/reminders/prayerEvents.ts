@@ -1,40 +1,38 @@
 import type {LocalDate} from '../calendar/localDate';
 import {
   calculateIqama,
+  type CalculationSettings,
+  type IqamaOffset,
   listPrayerOccurrences,
   type PrayerOccurrence,
 } from '../schedule';
 import {isCheckInOpen, listCheckInEvents, type ReminderInputs} from './checkIn';
+import {memoizeLatest} from './memoizeLatest';
 import type {ReminderEvent} from './reminderEvent';
 
-function listAdhanEvents(
-  occurrences: readonly PrayerOccurrence[],
-  {configuration: {settings}}: ReminderInputs,
-): ReminderEvent[] {
-  return occurrences
-    .filter(({prayer}) => settings.adhanPrayers.includes(prayer))
-    .map(({date, prayer, startsAt}) => ({
-      kind: 'adhan',
-      firesAt: startsAt,
-      date,
-      prayer,
-    }));
-}
-
-function listIqamaEvents(
-  occurrences: readonly PrayerOccurrence[],
-  {configuration: {settings, iqamaOffsets}, calculation}: ReminderInputs,
-): ReminderEvent[] {
-  return occurrences
-    .filter(({prayer}) => settings.iqamaPrayers.includes(prayer))
-    .flatMap(({date, prayer}) => {
-      const iqama = calculateIqama(date, prayer, iqamaOffsets, calculation);
+/** Memoized, because each iqama costs two day schedules and most writes change none. */
+const listIqamaEvents = memoizeLatest(
+  (
+    occurrences: readonly PrayerOccurrence[],
+    offsets: readonly IqamaOffset[],
+    calculation: CalculationSettings,
+  ): readonly ReminderEvent[] =>
+    occurrences.flatMap(({date, prayer}) => {
+      const iqama = calculateIqama(date, prayer, offsets, calculation);
       if (iqama === null) {
         return [];
       }
       const {startsAt, isJumuah} = iqama;
       return {kind: 'iqama', firesAt: startsAt, date, prayer, isJumuah};
-    });
+    }),
+);
+
+function createAdhanEvent({
+  date,
+  prayer,
+  startsAt,
+}: PrayerOccurrence): ReminderEvent {
+  return {kind: 'adhan', firesAt: startsAt, date, prayer};
 }
 
 /** The enabled adhans, iqamas and open check-ins of `dayCount` dates, unordered. */
@@ -44,12 +42,22 @@ export function listPrayerEvents(
   inputs: ReminderInputs,
 ): ReminderEvent[] {
   const {configuration, calculation} = inputs;
-  const {adhanEnabled, iqamaEnabled, checkInEnabled} = configuration.settings;
+  const {settings, iqamaOffsets} = configuration;
   const occurrences = listPrayerOccurrences(startDate, dayCount, calculation);
-  const checkIns = checkInEnabled ? listCheckInEvents(occurrences, inputs) : [];
+
+  function selectOccurrences(kind: 'adhan' | 'iqama'): PrayerOccurrence[] {
+    const prayers = settings[`${kind}Enabled`]
+      ? settings[`${kind}Prayers`]
+      : [];
+    return occurrences.filter(({prayer}) => prayers.includes(prayer));
+  }
+
+  const checkIns = settings.checkInEnabled
+    ? listCheckInEvents(occurrences, inputs)
+    : [];
   return [
-    ...(adhanEnabled ? listAdhanEvents(occurrences, inputs) : []),
-    ...(iqamaEnabled ? listIqamaEvents(occurrences, inputs) : []),
+    ...selectOccurrences('adhan').map(createAdhanEvent),
+    ...listIqamaEvents(selectOccurrences('iqama'), iqamaOffsets, calculation),
     ...checkIns.filter(checkIn => isCheckInOpen(checkIn, inputs)),
   ];
 }

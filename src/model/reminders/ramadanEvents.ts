@@ -13,16 +13,16 @@ function listFastEvents(
   date: LocalDate,
   {configuration, calculation}: ReminderInputs,
 ): ReminderEvent[] {
-  return configuration.fastReminders
-    .filter(({enabled}) => enabled)
-    .map(({kind, offsetMin}) => ({
-      kind,
-      firesAt: addMinutes(
-        calculateDaySchedule(date, calculation).times[FAST_BOUNDARIES[kind]],
-        -offsetMin,
-      ),
-      remainingMinutes: offsetMin,
-    }));
+  const reminders = configuration.fastReminders.filter(({enabled}) => enabled);
+  if (reminders.length === 0) {
+    return [];
+  }
+  const {times} = calculateDaySchedule(date, calculation);
+  return reminders.map(({kind, offsetMin}) => ({
+    kind,
+    firesAt: addMinutes(times[FAST_BOUNDARIES[kind]], -offsetMin),
+    remainingMinutes: offsetMin,
+  }));
 }
 
 function listReadingEvents(

@@ -2,19 +2,19 @@ export const reminders = {
   title: 'التذكيرات',
   adhan: {
     name: 'الأذان',
-    description: 'عند دخول وقت الصلاة.',
+    description: 'عند دخول وقت الصلاة',
     title: 'حان وقت صلاة {{prayer}}',
     body: 'يبدأ وقت {{prayer}} في {{time}}.',
   },
   iqama: {
     name: 'الإقامة',
-    description: 'في أوقات الإقامة المحدّدة.',
+    description: 'في أوقات الإقامة المحدّدة',
     title: 'إقامة صلاة {{prayer}}',
     body: 'تُقام الصلاة في {{time}}.',
   },
   checkIn: {
     name: 'سؤال «هل صلّيت؟»',
-    description: 'بعد {{duration}} من دخول الوقت، ما لم تُسجَّل الصلاة.',
+    description: 'بعد {{duration}}، ما لم تُسجَّل الصلاة',
     title: 'هل صلّيت؟',
     body: 'دخل وقت {{prayer}} في {{time}}.',
     question: 'هل صلّيت {{prayer}}؟',

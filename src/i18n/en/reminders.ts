@@ -2,19 +2,19 @@ export const reminders = {
   title: 'Reminders',
   adhan: {
     name: 'Adhan',
-    description: 'When the prayer begins.',
+    description: 'When the prayer begins',
     title: 'Time for {{prayer}}',
     body: '{{prayer}} begins at {{time}}.',
   },
   iqama: {
     name: 'Iqama',
-    description: 'At the iqama times you have set.',
+    description: "At your mosque's times",
     title: 'Iqama for {{prayer}}',
     body: 'The congregation begins at {{time}}.',
   },
   checkIn: {
     name: '“Did you pray?” check-in',
-    description: '{{duration}} after the prayer begins, unless it is logged.',
+    description: 'After {{duration}}, if not logged',
     title: 'Did you pray?',
     body: '{{prayer}} began at {{time}}.',
     question: 'Did you pray {{prayer}}?',

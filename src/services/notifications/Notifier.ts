@@ -33,7 +33,7 @@ export interface PendingReminder {
   fingerprint: string | null;
 }
 
-export type DisplayedReminder = Pick<Reminder, 'id' | 'checkIn'>;
+type DisplayedReminder = Pick<Reminder, 'id' | 'checkIn'>;
 
 export interface CheckInResponse {
   action: CheckInAction;

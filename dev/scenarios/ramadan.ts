@@ -187,6 +187,14 @@ export const RAMADAN_SCENARIOS = {
       t('ramadan.quran.add'),
     ]),
   },
+  'ramadan-quran-no-location': {
+    routes: [{name: 'Ramadan'}],
+    prepare: async services => {
+      await saveSettings(services, {onboarded: true});
+      await seedPremium(services);
+    },
+    steps: QURAN_STEPS,
+  },
   'ramadan-quran-locked': {...createScreenScenario(), steps: QURAN_STEPS},
   'ramadan-today': {now: DAY_8_AFTERNOON, prepare: seedOnboardedUser},
   'ramadan-eid-question': {

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {useMemo} from 'react';
 import {
   findCurrentOrNextRamadan,
   findLastCompletedRamadan,
@@ -31,12 +32,16 @@ export function useRamadanPeriods(): RamadanPeriods {
   const today = useToday();
   const rootRouteKey = useRootRouteKey();
   const selection = useRamadanStore(state => state.selection);
+  const activePeriod = useMemo(
+    () => findCurrentOrNextRamadan(today, adjustedRamadans),
+    [today, adjustedRamadans],
+  );
   return {
     selectedPeriod:
       selection !== null && selection.rootRouteKey === rootRouteKey
         ? resolveRamadan(selection.hijriYear, adjustedRamadans)
         : findLastCompletedRamadan(today, adjustedRamadans),
-    activePeriod: findCurrentOrNextRamadan(today, adjustedRamadans),
+    activePeriod,
   };
 }
 

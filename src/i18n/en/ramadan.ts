@@ -32,7 +32,8 @@ export const ramadan = {
     remainingCount_other: '{{count}}',
     remainingLabel_one: 'fast remaining',
     remainingLabel_other: 'fasts remaining',
-    counts: '{{missedCount}} missed · {{madeUpCount}} made up',
+    counts_one: '{{missedCount}} missed · {{count}} made up',
+    counts_other: '{{missedCount}} missed · {{count}} made up',
     allMadeUp: 'All made up',
     empty: 'No missed fasts',
     emptyHint: "Tap a day you didn't fast to record it.",
@@ -91,18 +92,18 @@ export const ramadan = {
   reminders: {
     coverage: 'Reminders cover',
     noLocation: 'Set your location to get suhoor and iftar reminders',
-    next: 'Next on {{date}} at {{time}}',
+    next: 'Next: {{date}}, {{time}}',
+    timetable: 'Fasting times',
+    estimateNote: '* Estimated for this latitude. Check local guidance.',
     suhoor: {
       title: 'Suhoor reminder',
       description: 'Time to eat before the fast begins',
       offset: 'Before Fajr',
-      noOffset: 'At Fajr',
     },
     iftar: {
       title: 'Iftar reminder',
       description: 'At Maghrib, or earlier to prepare',
       offset: 'Before Maghrib',
-      noOffset: 'At Maghrib',
     },
   },
   quran: {
@@ -110,6 +111,7 @@ export const ramadan = {
     coverage: 'Reading blocks cover',
     description:
       'Set time aside for the Quran through Ramadan, with a reminder when it starts.',
+    noLocation: 'Set your location to get reading reminders',
     empty: 'No reading blocks yet',
     reuse: 'Reuse blocks from {{year}}',
     weeklyTotal: '{{duration}} of reading a week',

@@ -20,6 +20,19 @@ export interface FastingDay extends DaySchedule {
 /** A day stays current for this long after Maghrib, while people break their fast. */
 const IFTAR_GRACE_MINUTES = 30;
 
+/** The days of `period` from `today` on. */
+export function listRemainingFastingDays(
+  today: LocalDate,
+  period: RamadanPeriod,
+  settings: CalculationSettings,
+): FastingDay[] {
+  return listRamadanDates(period).flatMap((date, index) =>
+    date < today
+      ? []
+      : {...calculateDaySchedule(date, settings), dayNumber: index + 1},
+  );
+}
+
 /** The fast in progress, or after iftar the next day's. Null when that day is outside `period`. */
 export function findFastingDay(
   now: Date,

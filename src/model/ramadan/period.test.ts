@@ -9,6 +9,8 @@ import {
   getRamadanDayNumber,
   getRamadanEnd,
   getRamadanStart,
+  getRamadanStatus,
+  isRamadanNear,
 } from './period';
 
 it('estimates Ramadan 1448 as 30 days from 2027-02-08', () => {
@@ -61,6 +63,24 @@ it.each([
     );
   },
 );
+
+it.each([
+  ['estimated', estimateRamadan(1448)],
+  ['confirmed', adjustRamadan(1448, 0, 30)],
+  ['adjusted', adjustRamadan(1448, 0, 29)],
+  ['adjusted', adjustRamadan(1448, -1, 30)],
+])('gives the status %s to %j', (expected, period) => {
+  expect(getRamadanStatus(period)).toBe(expected);
+});
+
+it.each([
+  ['2027-01-08', false],
+  ['2027-01-09', true],
+  ['2027-03-09', true],
+  ['2027-03-10', false],
+])('on %s considers Ramadan 1448 near: %p', (today, expected) => {
+  expect(isRamadanNear(today, estimateRamadan(1448))).toBe(expected);
+});
 
 describe('getHijriDate', () => {
   it.each([

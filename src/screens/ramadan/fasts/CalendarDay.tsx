@@ -6,6 +6,7 @@ import {useFormatter} from '../../../hooks/useFormatter';
 import type {LocalDate} from '../../../model/calendar/localDate';
 import type {MissedFast} from '../../../model/ramadan/missedFast';
 import {type ColorName, MIN_TOUCH_SIZE} from '../../../theme';
+import {formatCellDate} from '../period/formatPeriod';
 
 interface CalendarDayProps {
   date: LocalDate;
@@ -62,7 +63,7 @@ export function CalendarDay(props: CalendarDayProps): ReactNode {
   const formatter = useFormatter();
   const state = getDayState(props);
   const colors = DAY_COLORS[state];
-  const dateLabel = formatter.formatDate(date);
+  const dateLabel = formatCellDate(date, formatter);
   return (
     <PressableBox
       aria-label={formatter.formatList([

@@ -92,7 +92,9 @@ export function FastForm({
     submitForm();
   }
 
-  const isMadeUp = Boolean(fast?.madeUpOn);
+  const canUndo =
+    mode === 'edit' && (fast.madeUpOn ?? madeUpOn.field.value) !== null;
+  const hasMakeUpField = canUndo || (mode !== 'add' && endDate < today);
   return (
     <>
       {mode !== 'makeUp' && (
@@ -113,7 +115,7 @@ export function FastForm({
           />
         </>
       )}
-      {(mode === 'makeUp' || isMadeUp) && (
+      {hasMakeUpField && (
         <DateTimeField
           mode="date"
           label={t('ramadan.fast.makeUpDate')}
@@ -126,7 +128,7 @@ export function FastForm({
       )}
       <Box gap="sm">
         <Button label={t('common.save')} onPress={submitForm} />
-        {isMadeUp && (
+        {canUndo && (
           <Button
             label={t('ramadan.fast.undoMakeUp')}
             variant="secondary"

@@ -29,12 +29,11 @@ export function FastSheet({request, ...formProps}: FastSheetProps): ReactNode {
       isVisible={request !== null}
       icon={mode === 'makeUp' ? CalendarCheck : MoonStar}
       title={t(`ramadan.fast.${mode}`)}
-      subtitle={formatter.formatList([
-        t('ramadan.periodName', {year: period.hijriYear}),
+      subtitle={
         fast
           ? formatPeriodDay(fast.date, period, formatter)
-          : formatPeriodRange(period, formatter, 'short'),
-      ])}
+          : formatPeriodRange(period, formatter)
+      }
       onClose={onClose}>
       <FastForm
         key={`${mode}:${fast?.id}`}

@@ -45,7 +45,7 @@ export function SummaryCard({
             <>
               <RemainingHeading count={remainingCount} />
               <Text variant="small" color="onSkyMuted">
-                {t('ramadan.summary.counts', {missedCount, madeUpCount})}
+                {t('ramadan.summary.counts', {missedCount, count: madeUpCount})}
               </Text>
             </>
           )}

@@ -10,6 +10,8 @@ import {
   type RamadanPeriod,
 } from '../../../model/ramadan/period';
 
+const RIGHT_TO_LEFT_MARK = '\u200f';
+
 /** The Hijri year, and the Gregorian year in which `period` starts. */
 export function formatPeriodYears(
   period: RamadanPeriod,
@@ -43,4 +45,13 @@ export function formatPeriodDay(
   return day === null
     ? dateLabel
     : formatter.t('ramadan.fast.dayAndDate', {day, date: dateLabel});
+}
+
+/** Arabic has no abbreviated month names that fit a calendar cell, so it takes day/month. */
+export function formatCellDate(date: LocalDate, formatter: Formatter): string {
+  if (formatter.language !== 'ar') {
+    return formatter.formatDate(date);
+  }
+  const {day, month} = splitLocalDate(date);
+  return `${formatter.formatNumber(day)}${RIGHT_TO_LEFT_MARK}/${formatter.formatNumber(month)}`;
 }

@@ -1,7 +1,15 @@
+import {useNavigation} from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Footnote, ListGroup, ListRow, StatusMessage} from '../../../components';
+import {
+  Banner,
+  Footnote,
+  ListGroup,
+  ListRow,
+  StatusMessage,
+} from '../../../components';
 import {useReuseReadingBlocks} from '../../../hooks/ramadan/useReadingBlockWrites';
 import {useNotificationPermission} from '../../../hooks/reminders/useNotificationPermission';
 import {useConfiguration} from '../../../hooks/useConfiguration';
@@ -34,10 +42,8 @@ export function QuranSection({period}: QuranSectionProps): ReactNode {
   const {t} = useTranslation();
   const formatter = useFormatter();
   const [editedBlock, setEditedBlock] = useState<ReadingBlock | null>(null);
-  const blocks = filterBlocksByYear(
-    useConfiguration().readingBlocks,
-    period.hijriYear,
-  );
+  const {readingBlocks, calculation} = useConfiguration();
+  const blocks = filterBlocksByYear(readingBlocks, period.hijriYear);
   return (
     <>
       <CoverageCard
@@ -46,6 +52,7 @@ export function QuranSection({period}: QuranSectionProps): ReactNode {
         period={period}
       />
       <NotificationPermissionBanner />
+      {calculation === null && <NoLocationBanner />}
       {blocks.length === 0 ? (
         <NoBlocksMessage hijriYear={period.hijriYear} />
       ) : (
@@ -74,6 +81,23 @@ export function QuranSection({period}: QuranSectionProps): ReactNode {
         onClose={() => setEditedBlock(null)}
       />
     </>
+  );
+}
+
+function NoLocationBanner(): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Banner
+      icon={MapPin}
+      title={t('ramadan.quran.noLocation')}
+      actions={[
+        {
+          label: t('today.setLocation'),
+          onPress: () => navigation.navigate('LocationSettings'),
+        },
+      ]}
+    />
   );
 }
 

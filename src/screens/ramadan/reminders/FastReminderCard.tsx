@@ -66,11 +66,7 @@ export function FastReminderCard({
       <StepperRow
         title={t(`ramadan.reminders.${kind}.offset`)}
         value={offsetMin}
-        valueLabel={
-          offsetMin === 0
-            ? t(`ramadan.reminders.${kind}.noOffset`)
-            : formatter.formatMinutes(offsetMin)
-        }
+        valueLabel={formatter.formatMinutes(offsetMin)}
         minimum={0}
         maximum={MAX_FAST_REMINDER_OFFSET_MINUTES}
         step={OFFSET_STEP_MINUTES}

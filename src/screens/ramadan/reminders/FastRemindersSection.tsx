@@ -10,6 +10,7 @@ import type {RamadanPeriod} from '../../../model/ramadan/period';
 import {NotificationPermissionBanner} from '../../reminders/NotificationPermissionBanner';
 import {NoLocationCard} from '../../shared/NoLocationCard';
 import {CoverageCard} from '../period/CoverageCard';
+import {FastingTimetable} from './FastingTimetable';
 import {FastReminderCard} from './FastReminderCard';
 
 interface FastRemindersSectionProps {
@@ -41,6 +42,7 @@ export function FastRemindersSection({
           calculation={calculation}
         />
       ))}
+      <FastingTimetable period={period} calculation={calculation} />
     </>
   );
 }

@@ -104,13 +104,11 @@ describe('purchase', () => {
 
   it('recovers a receipt that the server refused at first', async () => {
     const {api} = await renderPaywall();
-    jest
-      .spyOn(api, 'checkEntitlement')
-      .mockResolvedValueOnce({
-        premium: false,
-        expiresAt: null,
-        productId: null,
-      });
+    jest.spyOn(api, 'checkEntitlement').mockResolvedValueOnce({
+      premium: false,
+      expiresAt: null,
+      productId: null,
+    });
     await pressControl(SUBSCRIBE_LABEL);
     expect(screen.getByText('No active subscription found')).toBeOnTheScreen();
 

@@ -29,6 +29,9 @@ interface PlanCardProps {
   isSelected: boolean;
 }
 
+/** A longer price, such as "Rp 329.000,00", would wrap in the middle of its number. */
+const MAX_HALF_WIDTH_PRICE_LENGTH = 9;
+
 export function PlanPicker({
   catalog,
   selectedPlan,
@@ -36,9 +39,13 @@ export function PlanPicker({
   onSelect,
 }: PlanPickerProps): ReactNode {
   const {t} = useTranslation();
-  const isNarrow = useIsNarrowLayout();
-  const flexDirection = isNarrow ? 'column' : 'row';
-  const cardFlex = isNarrow ? undefined : 1;
+  const isStacked =
+    useIsNarrowLayout() ||
+    catalog.products.some(
+      ({displayPrice}) => displayPrice.length > MAX_HALF_WIDTH_PRICE_LENGTH,
+    );
+  const flexDirection = isStacked ? 'column' : 'row';
+  const cardFlex = isStacked ? undefined : 1;
   if (catalog.isLoading) {
     return (
       <Skeleton>

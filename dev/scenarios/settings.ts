@@ -86,6 +86,20 @@ export const SETTINGS_SCENARIOS = {
     },
     steps: t => [{action: 'press', name: t('location.useDevice')}],
   },
+  'settings-location-return': {
+    ...LOCATION,
+    steps: t => [
+      {action: 'press', name: t('location.enterCoordinates')},
+      {
+        action: 'type',
+        name: t('location.latitude.label'),
+        text: '21.42, 39.83',
+      },
+      {action: 'press', name: t('location.useCoordinates')},
+      {action: 'press', name: t('settings.relocation.confirm')},
+      {action: 'press', name: t('location.useDevice')},
+    ],
+  },
   'settings-zone': TIME_ZONE,
   'settings-zone-no-match': {
     ...TIME_ZONE,

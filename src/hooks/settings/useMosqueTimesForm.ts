@@ -27,9 +27,12 @@ export interface MosqueTimesForm {
   expectedTimes: Record<Prayer, ClockTime>;
   /** The fitted settings that await confirmation, or null. */
   fit: CalculationSettings | null;
-  /** Sets `fit`, or an error on each rejected field. The error's type is the reason. */
+  /** Whether the last submission had valid times that no setting explains. */
+  isImplausible: boolean;
+  /** Sets `fit`, or an error on each rejected field. */
   submitForm: () => void;
-  discardFit: () => void;
+  /** Resets `fit` and `isImplausible`. */
+  dismissResult: () => void;
 }
 
 export function useMosqueTimesForm(
@@ -40,6 +43,7 @@ export function useMosqueTimesForm(
     defaultValues: {date: useToday(), ...mapPrayers(() => '')},
   });
   const [fit, setFit] = useState<CalculationSettings | null>(null);
+  const [isImplausible, setIsImplausible] = useState(false);
   const date = useWatch({control: form.control, name: 'date'});
   const {times} = useDaySchedule(date, calculation);
   const expectedTimes = mapPrayers(prayer =>
@@ -48,13 +52,13 @@ export function useMosqueTimesForm(
 
   function showErrors({reason, prayers}: MosqueTimesError): void {
     for (const prayer of prayers) {
-      form.setError(prayer, {
-        type: reason,
-        message: formatter.t(`settings.mosque.errors.${reason}`, {
-          time: formatter.formatClockTime(expectedTimes[prayer]),
-        }),
+      const message = formatter.t(`settings.mosque.errors.${reason}`, {
+        time: formatter.formatClockTime(expectedTimes[prayer]),
       });
+      const shouldFocus = reason !== 'implausible' && prayer === prayers[0];
+      form.setError(prayer, {message}, {shouldFocus});
     }
+    setIsImplausible(reason === 'implausible');
   }
 
   function fitValues(values: MosqueTimesValues): void {
@@ -73,12 +77,18 @@ export function useMosqueTimesForm(
     }
   }
 
+  function dismissResult(): void {
+    setFit(null);
+    setIsImplausible(false);
+  }
+
   return {
     form,
     date,
     expectedTimes,
     fit,
+    isImplausible,
     submitForm: form.handleSubmit(fitValues),
-    discardFit: () => setFit(null),
+    dismissResult,
   };
 }

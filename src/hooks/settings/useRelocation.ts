@@ -3,16 +3,15 @@ import type {NamedLocation} from '../../model/location/namedLocation';
 import {suggestCalculationSettings} from '../../model/schedule';
 import {
   applyRelocation,
+  type LocationState,
   planRelocation,
   type Relocation,
   type RelocationChange,
 } from '../../model/settings/relocation';
-import {
-  type LocationUpdate,
-  saveLocation,
-} from '../../services/settings/saveLocation';
+import {saveLocation} from '../../services/settings/saveLocation';
 import {showToast} from '../../stores/toastStore';
 import {useConfiguration} from '../useConfiguration';
+import {useFlag} from '../useFlag';
 import {useFormatter} from '../useFormatter';
 import {useWrite} from '../useWrite';
 import {useTimeZoneChange} from './useTimeZoneChange';
@@ -33,16 +32,18 @@ export function useRelocation(): RelocationFlow {
   const formatter = useFormatter();
   const {calculation, iqamaOffsets} = useConfiguration();
   const {acknowledgeChange} = useTimeZoneChange();
+  const profilesFlag = useFlag('locationProfiles');
   const write = useWrite(saveLocation);
   const [pendingRelocation, setPendingRelocation] = useState<Relocation | null>(
     null,
   );
 
-  function saveUpdate(update: LocationUpdate): void {
-    const name = formatter.formatLocationName(update.calculation.location);
-    write.mutate(update, {
+  function saveState(state: LocationState): void {
+    const name = formatter.formatLocationName(state.calculation.location);
+    write.mutate(state, {
       onSuccess: () => {
         setPendingRelocation(null);
+        profilesFlag.setValue(JSON.stringify(state.profiles));
         acknowledgeChange();
         showToast({
           message: formatter.t('settings.location.saved', {name}),
@@ -56,21 +57,25 @@ export function useRelocation(): RelocationFlow {
     relocation: Relocation,
     acceptedChanges: readonly RelocationChange[],
   ): void {
-    saveUpdate({
-      calculation: applyRelocation(relocation, acceptedChanges),
-      shouldClearIqama: acceptedChanges.includes('iqama'),
-    });
+    saveState(applyRelocation(relocation, acceptedChanges));
   }
 
   function startRelocation(location: NamedLocation): void {
+    const profiles = JSON.parse(
+      profilesFlag.value ?? '[]',
+    ) as LocationState['profiles'];
     if (calculation === null) {
-      saveUpdate({
+      saveState({
         calculation: {...suggestCalculationSettings(location), location},
-        shouldClearIqama: false,
+        iqamaOffsets,
+        profiles,
       });
       return;
     }
-    const relocation = planRelocation(calculation, iqamaOffsets, location);
+    const relocation = planRelocation(
+      {calculation, iqamaOffsets, profiles},
+      location,
+    );
     if (relocation.offeredChanges.length === 0) {
       confirmRelocation(relocation, []);
     } else {

@@ -23,18 +23,22 @@ export const settings = {
   },
   relocation: {
     title: 'Switch to {{name}}',
-    method: 'Use {{name}}',
+    profile: 'Restore my settings here',
+    profileContents:
+      'The method, madhab, adjustments and iqama times you had before',
+    method: 'Use the {{name}} method',
     madhab: 'Use the {{name}} Asr',
     replaces: 'Suggested here, in place of {{name}}',
     adjustments: 'Clear minute adjustments',
     iqama: 'Clear iqama times',
-    setFor: 'You set them for {{name}}',
+    setFor: 'Saved for your return to {{name}}',
     confirm: 'Use this location',
     logsKept: 'Your logs keep their dates.',
   },
   timeZone: {
     title: 'Time zone',
-    summary: '{{name}} · {{time}} now',
+    summary: '{{name}} · {{time}}',
+    utc: 'UTC',
     utcOffset: 'UTC{{sign}}{{offset}}',
     differsFromPhone:
       "Times are shown in this zone, which differs from your phone's.",
@@ -91,7 +95,7 @@ export const settings = {
   mosque: {
     title: 'Match my mosque',
     summary: 'Enter its times and we find the method',
-    instructionTitle: "Copy one day from your mosque's timetable",
+    instructionTitle: 'Copy one day from its timetable',
     instruction:
       'Use the start (adhan) times, not iqama. Digits are enough: 512 becomes 5:12.',
     date: 'Timetable date',
@@ -99,12 +103,13 @@ export const settings = {
     submit: 'Find my settings',
     errors: {
       invalidTime: 'Enter a time such as {{time}}.',
-      outOfOrder: 'Must be after the prayer before it, near {{time}}.',
-      implausible: 'Too far from the usual start, near {{time}}.',
+      outOfOrder: 'Must follow the previous prayer. Usually {{time}}.',
+      implausible: 'Too far from the usual start of {{time}}.',
     },
     implausibleTitle: 'No calculation gives these times',
     implausibleMessage:
       "They may be iqama (jama'ah) times. Look for the start or adhan column, and check the date and that the mosque is near {{name}}.",
+    checkTimes: 'Check the times',
     resultTitle: 'We found a match',
     before: 'Before',
     after: 'After',
@@ -143,7 +148,6 @@ export const settings = {
       "On days when the fixed time is outside the prayer's time, iqama is this long after the adhan.",
     offsetSummary: '{{duration}} after adhan',
     withAdhan: 'With the adhan',
-    fixedSummary: 'Fixed at {{time}}',
     noIqama: 'No iqama time',
     adhanOn: 'Adhan {{adhan}} on {{date}}',
     fallbackTitle: '{{name}} iqama moves to {{time}} on {{date}}',
@@ -163,6 +167,6 @@ export const settings = {
     hijri: 'Hijri',
     weekdayAndDay: '{{weekday}} {{day}}',
     hijriMonth: '{{month}} {{year}}',
-    hijriRange: '{{start}} to {{end}}',
+    hijriRange: '{{start}} – {{end}}',
   },
 };

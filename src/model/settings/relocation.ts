@@ -1,4 +1,3 @@
-import {calculateDistanceKm} from '../geo/greatCircle';
 import type {NamedLocation} from '../location/namedLocation';
 import {
   type IqamaOffset,
@@ -6,13 +5,30 @@ import {
   suggestCalculationSettings,
 } from '../schedule';
 import {listAdjustedPrayers} from './adjustments';
+import {
+  addLocationProfile,
+  isSameArea,
+  type LocationProfile,
+} from './locationProfile';
 import type {NamedCalculationSettings} from './settings';
 
-/** `method` and `madhab` take the destination's suggestion. `adjustments` and `iqama` are cleared. */
-export type RelocationChange = 'method' | 'madhab' | 'adjustments' | 'iqama';
+/**
+ * - `profile`: restores the destination's profile, and overrides the other changes.
+ * - `method`, `madhab`: take the destination's suggestion.
+ * - `adjustments`, `iqama`: clear the values set for the origin.
+ */
+export type RelocationChange =
+  'profile' | 'method' | 'madhab' | 'adjustments' | 'iqama';
+
+/** Everything that a move can change. */
+export interface LocationState {
+  calculation: NamedCalculationSettings;
+  iqamaOffsets: readonly IqamaOffset[];
+  profiles: readonly LocationProfile[];
+}
 
 export interface Relocation {
-  current: NamedCalculationSettings;
+  origin: LocationState;
   destination: NamedLocation;
   /** Empty when the move needs no decision from the user. */
   offeredChanges: RelocationChange[];
@@ -20,57 +36,58 @@ export interface Relocation {
   defaultChanges: RelocationChange[];
 }
 
-/** Beyond this distance, settings fitted to one mosque's timetable no longer apply. */
-const SAME_TIMETABLE_KM = 50;
-
 export function planRelocation(
-  current: NamedCalculationSettings,
-  iqamaOffsets: readonly IqamaOffset[],
+  origin: LocationState,
   destination: NamedLocation,
 ): Relocation {
-  const oldSuggestion = suggestCalculationSettings(current.location);
+  const {calculation, iqamaOffsets, profiles} = origin;
+  const {location, method, madhab} = calculation;
+  const oldSuggestion = suggestCalculationSettings(location);
   const suggestion = suggestCalculationSettings(destination);
-  const isOtherCountry =
-    destination.countryCode !== current.location.countryCode;
-  const isOtherTimetable =
-    isOtherCountry ||
-    calculateDistanceKm(current.location, destination) > SAME_TIMETABLE_KM;
+  const isOtherArea = !isSameArea(location, destination);
 
   function hasNewSuggestion(field: 'method' | 'madhab'): boolean {
     return (
-      suggestion[field] !== current[field] &&
-      (isOtherCountry || suggestion[field] !== oldSuggestion[field])
+      suggestion[field] !== calculation[field] &&
+      (destination.countryCode !== location.countryCode ||
+        suggestion[field] !== oldSuggestion[field])
     );
   }
 
   const candidates = [
     {
+      change: 'profile',
+      isOffered:
+        isOtherArea && profiles.some(({area}) => isSameArea(area, destination)),
+      isDefault: true,
+    },
+    {
       change: 'method',
       isOffered: hasNewSuggestion('method'),
       // A Maghrib angle marks the Jafari school, which does not depend on the country.
-      isDefault: METHOD_PARAMETERS[current.method].maghribAngle === undefined,
+      isDefault: METHOD_PARAMETERS[method].maghribAngle === undefined,
     },
     {
       change: 'madhab',
       isOffered: hasNewSuggestion('madhab'),
       // A madhab that differs from the old suggestion was the user's own choice.
-      isDefault: current.madhab === oldSuggestion.madhab,
+      isDefault: madhab === oldSuggestion.madhab,
     },
     {
       change: 'adjustments',
-      isOffered: isOtherTimetable && listAdjustedPrayers(current).length > 0,
+      isOffered: isOtherArea && listAdjustedPrayers(calculation).length > 0,
       isDefault: true,
     },
     {
       change: 'iqama',
-      isOffered: isOtherTimetable && iqamaOffsets.length > 0,
+      isOffered: isOtherArea && iqamaOffsets.length > 0,
       // Offsets follow the adhan anywhere, whereas a fixed time belongs to one mosque.
       isDefault: iqamaOffsets.some(offset => offset.fixedTime !== null),
     },
   ] as const;
   const offers = candidates.filter(candidate => candidate.isOffered);
   return {
-    current,
+    origin,
     destination,
     offeredChanges: offers.map(offer => offer.change),
     defaultChanges: offers
@@ -79,20 +96,55 @@ export function planRelocation(
   };
 }
 
-/** The settings at the destination. Only the location and `acceptedChanges` differ from `current`. */
+function isCustomized({calculation, iqamaOffsets}: LocationState): boolean {
+  const suggestion = suggestCalculationSettings(calculation.location);
+  return (
+    calculation.method !== suggestion.method ||
+    calculation.madhab !== suggestion.madhab ||
+    calculation.highLatitudeRule !== undefined ||
+    listAdjustedPrayers(calculation).length > 0 ||
+    iqamaOffsets.length > 0
+  );
+}
+
+/** The state at the destination. Customized settings that the move replaces become a profile. */
 export function applyRelocation(
-  {current, destination}: Relocation,
-  acceptedChanges: readonly RelocationChange[],
-): NamedCalculationSettings {
+  {origin, destination}: Relocation,
+  changes: readonly RelocationChange[],
+): LocationState {
+  const {calculation, iqamaOffsets} = origin;
+  const restoredProfile = changes.includes('profile')
+    ? origin.profiles.find(({area}) => isSameArea(area, destination))
+    : undefined;
+  const otherProfiles = origin.profiles.filter(
+    profile => profile !== restoredProfile,
+  );
+  const profiles =
+    changes.length > 0 && isCustomized(origin)
+      ? addLocationProfile(otherProfiles, calculation, iqamaOffsets)
+      : otherProfiles;
+
+  if (restoredProfile) {
+    return {
+      calculation: {
+        ...restoredProfile.calculation,
+        location: destination,
+        adjustedRamadans: calculation.adjustedRamadans,
+      },
+      iqamaOffsets: restoredProfile.iqamaOffsets,
+      profiles,
+    };
+  }
   const {method, madhab} = suggestCalculationSettings(destination);
   return {
-    ...current,
-    location: destination,
-    ...(acceptedChanges.includes('method') && {
-      method,
-      highLatitudeRule: undefined,
-    }),
-    ...(acceptedChanges.includes('madhab') && {madhab}),
-    ...(acceptedChanges.includes('adjustments') && {adjustments: undefined}),
+    calculation: {
+      ...calculation,
+      location: destination,
+      ...(changes.includes('method') && {method, highLatitudeRule: undefined}),
+      ...(changes.includes('madhab') && {madhab}),
+      ...(changes.includes('adjustments') && {adjustments: undefined}),
+    },
+    iqamaOffsets: changes.includes('iqama') ? [] : iqamaOffsets,
+    profiles,
   };
 }

@@ -3,6 +3,7 @@ import {normalizeNumericText} from '../input/normalize';
 import {normalizeSearchText} from '../input/searchText';
 import type {City} from '../location/city';
 import type {LocationNames} from '../location/namedLocation';
+import type {GeoLocation} from '../schedule';
 
 /** The names are those of the city in the zone's identifier. */
 export interface TimeZoneOption extends LocationNames {
@@ -26,7 +27,7 @@ function listCityNames({location, alternateNames}: City): (string | null)[] {
   return [location.name, location.arabicName, ...alternateNames];
 }
 
-/** One option for each zone, in identifier order. `cities` must be sorted largest first. */
+/** One option for each zone. `cities` must be sorted largest first. */
 export function createTimeZoneOptions(
   cities: readonly City[],
   countryNames: Record<string, readonly string[]>,
@@ -57,6 +58,27 @@ export function createTimeZoneOptions(
       cityTerms: joinTerms(zoneCities.flatMap(listCityNames)),
     };
   });
+}
+
+/** The zone of `location` first, then `deviceZone`, the zones of the country, and the rest by name. */
+export function sortTimeZones(
+  options: readonly TimeZoneOption[],
+  location: GeoLocation,
+  deviceZone: string,
+): TimeZoneOption[] {
+  function getRank({timeZone, countryCode}: TimeZoneOption): number {
+    if (timeZone === location.timeZone) {
+      return 0;
+    }
+    if (timeZone === deviceZone) {
+      return 1;
+    }
+    return countryCode === location.countryCode ? 2 : 3;
+  }
+  return [...options].sort(
+    (first, second) =>
+      getRank(first) - getRank(second) || (first.name < second.name ? -1 : 1),
+  );
 }
 
 function parseUtcOffsetMinutes(text: string): number | null {

@@ -22,6 +22,7 @@ import {describeSuggestion} from '../shared/describeMethod';
 import type {CalculationProps} from './LocationGate';
 import {PreviewLayout} from './PreviewLayout';
 import {ShadowDiagram} from './ShadowDiagram';
+import {useIsLargeText} from './useIsLargeText';
 
 interface MadhabCardProps extends CalculationProps {
   madhab: Madhab;
@@ -29,15 +30,16 @@ interface MadhabCardProps extends CalculationProps {
 
 export function MadhabSettingsScreen(): ReactNode {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <PreviewLayout title={t('calculation.madhab')}>
       {calculation => (
         <>
           <Section title={t('settings.madhab.asrToday')}>
-            <Row
+            <Box
               role="radiogroup"
               aria-label={t('calculation.madhab')}
-              alignItems="stretch"
+              flexDirection={isLargeText ? 'column' : 'row'}
               gap="md">
               {MADHABS.map(madhab => (
                 <MadhabCard
@@ -46,7 +48,7 @@ export function MadhabSettingsScreen(): ReactNode {
                   calculation={calculation}
                 />
               ))}
-            </Row>
+            </Box>
           </Section>
           <SchoolExplanations />
         </>
@@ -73,7 +75,7 @@ function MadhabCard({madhab, calculation}: MadhabCardProps): ReactNode {
       aria-label={formatter.formatList([name, time, suggestion])}
       aria-checked={isSelected}
       onPress={() => write.mutate({madhab})}
-      flex={1}
+      flex={useIsLargeText() ? undefined : 1}
       gap="sm"
       padding="md"
       borderRadius="card"

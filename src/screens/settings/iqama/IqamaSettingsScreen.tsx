@@ -36,9 +36,7 @@ function describeOffset(
   formatter: Formatter,
 ): string {
   if (fixedTime !== null) {
-    return formatter.t('settings.iqama.fixedSummary', {
-      time: formatter.formatClockTime(fixedTime),
-    });
+    return formatter.t('settings.iqama.modes.fixed');
   }
   return minutesAfter === 0
     ? formatter.t('settings.iqama.withAdhan')

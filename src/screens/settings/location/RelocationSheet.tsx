@@ -29,16 +29,22 @@ interface RelocationChoicesProps {
 
 function describeChange(
   change: RelocationChange,
-  {current, destination}: Relocation,
+  {origin, destination}: Relocation,
   formatter: Formatter,
 ): {title: string; subtitle: string} {
   const {t} = formatter;
+  const current = origin.calculation;
   const {method, madhab} = suggestCalculationSettings(destination);
   switch (change) {
+    case 'profile':
+      return {
+        title: t('settings.relocation.profile'),
+        subtitle: t('settings.relocation.profileContents'),
+      };
     case 'method':
       return {
         title: t('settings.relocation.method', {
-          name: t(`calculation.methods.${method}.name`),
+          name: t(`calculation.methods.${method}.shortName`),
         }),
         subtitle: t('settings.relocation.replaces', {
           name: t(`calculation.methods.${current.method}.shortName`),
@@ -95,13 +101,16 @@ function RelocationChoices({
   const formatter = useFormatter();
   const {offeredChanges, defaultChanges} = relocation;
   const [acceptedChanges, setAcceptedChanges] = useState(defaultChanges);
+  const visibleChanges: RelocationChange[] = acceptedChanges.includes('profile')
+    ? ['profile']
+    : offeredChanges;
   return (
     <>
       <SchedulePreview
-        calculation={applyRelocation(relocation, acceptedChanges)}
+        calculation={applyRelocation(relocation, acceptedChanges).calculation}
       />
       <ListGroup>
-        {offeredChanges.map(change => (
+        {visibleChanges.map(change => (
           <SwitchRow
             key={change}
             {...describeChange(change, relocation, formatter)}

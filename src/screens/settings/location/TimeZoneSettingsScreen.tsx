@@ -16,16 +16,21 @@ import {
 } from '../../../components';
 import {useSaveSettings} from '../../../hooks/settings/useSaveSettings';
 import {useTimeZoneOptions} from '../../../hooks/settings/useTimeZoneOptions';
+import {useConfiguration} from '../../../hooks/useConfiguration';
 import {useFormatter} from '../../../hooks/useFormatter';
 import {useNow} from '../../../hooks/useNow';
-import {searchTimeZones} from '../../../model/settings/timeZoneSearch';
+import type {GeoLocation} from '../../../model/schedule';
+import {
+  searchTimeZones,
+  sortTimeZones,
+} from '../../../model/settings/timeZoneSearch';
 import {useTheme} from '../../../theme';
 import {LocationGate} from '../LocationGate';
 import {describeUtcOffset} from './describeLocation';
 
 interface TimeZoneListProps {
   query: string;
-  selectedZone: string;
+  location: GeoLocation;
   onClearQuery: () => void;
 }
 
@@ -54,7 +59,7 @@ export function TimeZoneSettingsScreen(): ReactNode {
           <Box flex={1} paddingHorizontal="lg" paddingVertical="xs">
             <TimeZoneList
               query={query}
-              selectedZone={location.timeZone}
+              location={location}
               onClearQuery={() => setQuery('')}
             />
           </Box>
@@ -66,27 +71,28 @@ export function TimeZoneSettingsScreen(): ReactNode {
 
 function TimeZoneList({
   query,
-  selectedZone,
+  location,
   onClearQuery,
 }: TimeZoneListProps): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const formatter = useFormatter();
   const {spacing} = useTheme();
+  const {device} = useConfiguration();
   const now = useNow();
   const write = useSaveSettings();
   const options = useTimeZoneOptions();
   // Fixed at mount, so that the rows do not reorder while the screen closes.
-  const [leadingZone] = useState(selectedZone);
-  const rows = useMemo(() => {
-    const matches = searchTimeZones(options ?? [], query, now);
-    return query === ''
-      ? [
-          ...matches.filter(option => option.timeZone === leadingZone),
-          ...matches.filter(option => option.timeZone !== leadingZone),
-        ]
-      : matches;
-  }, [options, query, now, leadingZone]);
+  const [initialLocation] = useState(location);
+  const rows = useMemo(
+    () =>
+      searchTimeZones(
+        sortTimeZones(options ?? [], initialLocation, device.timeZone),
+        query,
+        now,
+      ),
+    [options, initialLocation, device.timeZone, query, now],
+  );
 
   if (options === undefined) {
     return <SkeletonList rowCount={6} />;
@@ -118,13 +124,15 @@ function TimeZoneList({
         contentContainerStyle={{paddingHorizontal: spacing.lg}}
         renderItem={({item: {timeZone, countryCode, ...names}}) => (
           <RadioRow
-            title={formatter.formatLocationName(names)}
-            subtitle={formatter.formatList([
+            title={formatter.formatList([
+              formatter.formatLocationName(names),
               countryCode && formatter.formatCountryName(countryCode),
-              describeUtcOffset(now, timeZone, formatter),
-              formatter.formatTime(now, timeZone),
             ])}
-            isSelected={timeZone === selectedZone}
+            subtitle={t('settings.timeZone.summary', {
+              name: describeUtcOffset(now, timeZone, formatter),
+              time: formatter.formatTime(now, timeZone),
+            })}
+            isSelected={timeZone === location.timeZone}
             onSelect={() =>
               write.mutate(
                 {timezone: timeZone},

@@ -25,6 +25,9 @@ export function describeUtcOffset(
   {t, language}: Formatter,
 ): string {
   const offsetMinutes = getUtcOffsetMinutes(now, timeZone);
+  if (offsetMinutes === 0) {
+    return t('settings.timeZone.utc');
+  }
   const hours = Math.floor(Math.abs(offsetMinutes) / 60);
   const minutes = Math.abs(offsetMinutes) % 60;
   return t('settings.timeZone.utcOffset', {

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Box, ListGroup, Row, Text} from '../../../components';
-import {useIsNarrowLayout} from '../../../theme';
+import {useIsLargeText} from '../useIsLargeText';
 
 export interface Comparison {
   name: string;
@@ -41,12 +41,12 @@ export function ComparisonTable({groups}: ComparisonTableProps): ReactNode {
   );
 }
 
-/** In a narrow layout the name takes a line of its own. */
+/** With large text the name takes a line of its own. */
 function ComparisonRow({name, before, after}: Comparison): ReactNode {
   const isChanged = before !== after;
   return (
     <Row flexWrap="wrap" paddingVertical="xs">
-      <Box width={useIsNarrowLayout() ? '100%' : '36%'}>
+      <Box width={useIsLargeText() ? '100%' : '39%'}>
         {name !== '' && <Text variant="small">{name}</Text>}
       </Box>
       <Row flexGrow={1} flexBasis="60%" gap="sm">

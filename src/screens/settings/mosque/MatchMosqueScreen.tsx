@@ -3,11 +3,11 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import {type ReactNode, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner, Button, Screen} from '../../../components';
+import {Banner, Button, Dialog, Screen} from '../../../components';
 import {useMosqueTimesForm} from '../../../hooks/settings/useMosqueTimesForm';
 import {useSaveSettings} from '../../../hooks/settings/useSaveSettings';
 import {useFormatter} from '../../../hooks/useFormatter';
-import {type CalculationSettings, PRAYERS} from '../../../model/schedule';
+import type {CalculationSettings} from '../../../model/schedule';
 import {getCalculationFields} from '../../../model/settings/settings';
 import {showToast} from '../../../stores/toastStore';
 import {type CalculationProps, LocationGate} from '../LocationGate';
@@ -30,7 +30,7 @@ function MatchMosqueForm({calculation}: CalculationProps): ReactNode {
   const name = useFormatter().formatLocationName(calculation.location);
   const mosqueForm = useMosqueTimesForm(calculation);
   const {mutate: saveSettings, isSuccess: isApplied} = useSaveSettings();
-  const {errors, isDirty} = mosqueForm.form.formState;
+  const {isDirty} = mosqueForm.form.formState;
 
   // An effect, so that DiscardGuard is inactive before the screen closes.
   useEffect(() => {
@@ -62,19 +62,21 @@ function MatchMosqueForm({calculation}: CalculationProps): ReactNode {
         message={t('settings.mosque.instruction')}
       />
       <MosqueTimeFields {...mosqueForm} />
-      {PRAYERS.some(prayer => errors[prayer]?.type === 'implausible') && (
-        <Banner
-          icon={CircleAlert}
-          title={t('settings.mosque.implausibleTitle')}
-          message={t('settings.mosque.implausibleMessage', {name})}
-        />
-      )}
+      <Dialog
+        isVisible={mosqueForm.isImplausible}
+        icon={CircleAlert}
+        tone="attention"
+        title={t('settings.mosque.implausibleTitle')}
+        message={t('settings.mosque.implausibleMessage', {name})}
+        closeLabel={t('settings.mosque.checkTimes')}
+        onClose={mosqueForm.dismissResult}
+      />
       <FitSheet
         date={mosqueForm.date}
         current={calculation}
         fit={isApplied ? null : mosqueForm.fit}
         onApply={applyFit}
-        onClose={mosqueForm.discardFit}
+        onClose={mosqueForm.dismissResult}
       />
       <DiscardGuard hasUnsavedChanges={isDirty && !isApplied} />
     </Screen>

@@ -10,6 +10,7 @@ import {parseTimetableTime} from '../../../model/settings/parseTimetableTime';
 import {useIsNarrowLayout} from '../../../theme';
 import {DateTimeField} from '../../shared/DateTimeField';
 import {PRAYER_ICONS} from '../../shared/prayerIcons';
+import {useIsLargeText} from '../useIsLargeText';
 
 export function MosqueTimeFields({
   form,
@@ -19,7 +20,8 @@ export function MosqueTimeFields({
 }: MosqueTimesForm): ReactNode {
   const {t} = useTranslation();
   const formatter = useFormatter();
-  const fieldWidth = useIsNarrowLayout() ? '100%' : '48.5%';
+  const isNarrow = useIsNarrowLayout();
+  const fieldWidth = useIsLargeText() ? '100%' : '48.5%';
 
   function changeDate(nextDate: LocalDate): void {
     form.setValue('date', nextDate);
@@ -62,7 +64,7 @@ export function MosqueTimeFields({
                   <TextField
                     ref={field.ref}
                     label={formatter.formatPrayerName(prayer)}
-                    icon={PRAYER_ICONS[prayer]}
+                    icon={isNarrow ? undefined : PRAYER_ICONS[prayer]}
                     placeholder={t('settings.mosque.example', {
                       time: formatter.formatShortClockTime(
                         expectedTimes[prayer],

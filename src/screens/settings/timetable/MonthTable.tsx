@@ -5,8 +5,9 @@ import {Box, Card, Divider, Text} from '../../../components';
 import {useFormatter} from '../../../hooks/useFormatter';
 import type {LocalDate} from '../../../model/calendar/localDate';
 import type {TimetableDay} from '../../../model/settings/timetable';
-import {useIsNarrowLayout} from '../../../theme';
+import {type ColorName, useIsNarrowLayout} from '../../../theme';
 import {describeHijriMonth} from '../describeSettings';
+import {CellText} from './CellText';
 import {MAX_HEADER_FONT_SCALE, TableColumns} from './TableColumns';
 import {TimetableRow} from './TimetableRow';
 
@@ -56,7 +57,11 @@ export function MonthTable({
               onLayout={day.date === initialDate ? scrollToRow : undefined}>
               {hasMonthHeadings && (index === 0 || day.hijriDate.day === 1) && (
                 <Box padding="sm" paddingBottom="xs">
-                  <Text role="heading" variant="micro" color="accent">
+                  <Text
+                    role="heading"
+                    variant="micro"
+                    color="accent"
+                    align="end">
                     {describeHijriMonth(day.hijriDate, formatter)}
                   </Text>
                 </Box>
@@ -77,31 +82,31 @@ export function MonthTable({
 /** Hidden from screen readers, since each row's label names its times. */
 function ColumnHeadings(): ReactNode {
   const {t} = useTranslation();
-  const hasDateColumn = !useIsNarrowLayout();
+  const hasDateColumns = !useIsNarrowLayout();
+
+  function renderHeading(
+    text: string,
+    color: ColorName = 'textMuted',
+  ): ReactNode {
+    return (
+      <CellText
+        variant="micro"
+        color={color}
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+        {text}
+      </CellText>
+    );
+  }
+
   return (
     <Box aria-hidden paddingHorizontal="xs" paddingVertical="sm">
       <TableColumns
-        dateCell={
-          hasDateColumn && (
-            <>
-              <Text variant="micro" color="textMuted">
-                {t('settings.timetable.date')}
-              </Text>
-              <Text variant="micro" color="accent">
-                {t('settings.timetable.hijri')}
-              </Text>
-            </>
-          )
+        dateCell={hasDateColumns && renderHeading(t('settings.timetable.date'))}
+        hijriCell={
+          hasDateColumns &&
+          renderHeading(t('settings.timetable.hijri'), 'accent')
         }
-        renderCell={event => (
-          <Text
-            variant="micro"
-            color="textMuted"
-            align="center"
-            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
-            {t(`common.prayers.${event}`)}
-          </Text>
-        )}
+        renderCell={event => renderHeading(t(`common.prayers.${event}`))}
       />
     </Box>
   );

@@ -1,11 +1,12 @@
 import type {ReactNode} from 'react';
-import {useWindowDimensions} from 'react-native';
 import {Box, Row} from '../../../components';
 import type {ScheduleEvent} from '../../../model/schedule';
 import {useIsNarrowLayout} from '../../../theme';
+import {useIsLargeText} from '../useIsLargeText';
 
 interface TableColumnsProps {
   dateCell: ReactNode;
+  hijriCell: ReactNode;
   renderCell: (event: ScheduleEvent) => ReactNode;
 }
 
@@ -20,21 +21,19 @@ export const TABLE_EVENTS: readonly ScheduleEvent[] = [
 /** The headers do not scroll, so larger text would leave no room for the rows. */
 export const MAX_HEADER_FONT_SCALE = 1.4;
 
-const DATE_COLUMN_WIDTH_POINTS = 62;
-/** Measured at normal text size. */
-const MIN_SIX_COLUMN_WIDTH_POINTS = 310;
 /** The columns with the longest headings. */
 const WIDE_EVENTS: readonly ScheduleEvent[] = ['sunrise', 'maghrib'];
 
 /**
- * The layout that the heading and each day share. As space shrinks, the date moves
+ * The layout that the heading and each day share. As space shrinks, the dates move
  * above the times, and then the times split into two lines.
  */
 export function TableColumns({
   dateCell,
+  hijriCell,
   renderCell,
 }: TableColumnsProps): ReactNode {
-  const {width, fontScale} = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const isNarrow = useIsNarrowLayout();
   const cells = TABLE_EVENTS.map(event => (
     <Box key={event} flex={WIDE_EVENTS.includes(event) ? 1.15 : 1}>
@@ -44,10 +43,9 @@ export function TableColumns({
   if (!isNarrow) {
     return (
       <Row>
-        <Box width={DATE_COLUMN_WIDTH_POINTS * fontScale} paddingStart="sm">
-          {dateCell}
-        </Box>
+        <Box flex={0.95}>{dateCell}</Box>
         {cells}
+        <Box flex={0.8}>{hijriCell}</Box>
       </Row>
     );
   }
@@ -59,14 +57,15 @@ export function TableColumns({
         columnGap="sm"
         paddingHorizontal="sm">
         {dateCell}
+        {hijriCell}
       </Row>
-      {width / fontScale >= MIN_SIX_COLUMN_WIDTH_POINTS ? (
-        <Row>{cells}</Row>
-      ) : (
+      {isLargeText ? (
         <>
           <Row>{cells.slice(0, 3)}</Row>
           <Row>{cells.slice(3)}</Row>
         </>
+      ) : (
+        <Row>{cells}</Row>
       )}
     </Box>
   );

@@ -9,6 +9,7 @@ import {
 } from '../../../model/calendar/localDate';
 import type {TimetableDay} from '../../../model/settings/timetable';
 import {type ColorName, useIsNarrowLayout} from '../../../theme';
+import {CellText} from './CellText';
 import {TABLE_EVENTS, TableColumns} from './TableColumns';
 
 interface TimetableRowProps {
@@ -25,6 +26,8 @@ export function TimetableRow({
   const {t} = useTranslation();
   const formatter = useFormatter();
   const isNarrow = useIsNarrowLayout();
+  const {day} = splitLocalDate(date);
+  const weekday = formatter.formatShortWeekday(getIsoWeekday(date));
   const fullHijriDate = formatter.formatHijriDate(hijriDate);
   const weekdayBackground = isFriday(date) ? 'surfaceTint' : 'transparent';
   const getTextColor = (color: ColorName): ColorName =>
@@ -47,26 +50,33 @@ export function TimetableRow({
       backgroundColor={isToday ? 'primary' : weekdayBackground}>
       <TableColumns
         dateCell={
-          <>
+          isNarrow ? (
             <Text variant="small" color={getTextColor('text')}>
-              {t('settings.timetable.weekdayAndDay', {
-                weekday: formatter.formatShortWeekday(getIsoWeekday(date)),
-                day: splitLocalDate(date).day,
-              })}
+              {t('settings.timetable.weekdayAndDay', {weekday, day})}
             </Text>
-            <Text variant="micro" color={getTextColor('accent')}>
-              {isNarrow ? fullHijriDate : formatter.formatNumber(hijriDate.day)}
-            </Text>
-          </>
+          ) : (
+            <>
+              <CellText variant="strong" color={getTextColor('text')}>
+                {formatter.formatNumber(day)}
+              </CellText>
+              <CellText variant="micro" color={getTextColor('textMuted')}>
+                {weekday}
+              </CellText>
+            </>
+          )
+        }
+        hijriCell={
+          <CellText variant="micro" color={getTextColor('accent')}>
+            {isNarrow ? fullHijriDate : formatter.formatNumber(hijriDate.day)}
+          </CellText>
         }
         renderCell={event => (
-          <Text
+          <CellText
             variant="caption"
-            align="center"
             color={getTextColor(event === 'sunrise' ? 'textMuted' : 'text')}>
             {formatter.formatShortTime(times[event], timeZone)}
             {estimates[event] !== null && '*'}
-          </Text>
+          </CellText>
         )}
       />
     </Box>

@@ -1,7 +1,9 @@
 import {type RouteProp, useRoute} from '@react-navigation/native';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import {type ReactNode, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pill, Screen} from '../../../components';
+import {useFormatter} from '../../../hooks/useFormatter';
 import {useToday} from '../../../hooks/useToday';
 import {
   findMostEstimatedDay,
@@ -26,6 +28,7 @@ export function TimetableScreen(): ReactNode {
 function Timetable({calculation}: CalculationProps): ReactNode {
   const {t} = useTranslation();
   const {params} = useRoute<RouteProp<SettingsParamList, 'Timetable'>>();
+  const formatter = useFormatter();
   const today = useToday();
   const [monthStart, setMonthStart] = useState(getMonthStart(params.date));
   const days = useMemo(
@@ -39,7 +42,12 @@ function Timetable({calculation}: CalculationProps): ReactNode {
       title={t('settings.timetable.title')}
       isScrollable={false}
       headerAccessory={
-        !isCurrentMonth && (
+        isCurrentMonth ? (
+          <Pill
+            icon={MapPin}
+            label={formatter.formatLocationName(calculation.location)}
+          />
+        ) : (
           <Pill
             label={t('settings.timetable.today')}
             onPress={() => setMonthStart(getMonthStart(today))}

@@ -26,8 +26,12 @@ export async function deleteIqamaOffset(
   await connection.delete(iqamaOffsets).where(eq(iqamaOffsets.prayer, prayer));
 }
 
-export async function deleteAllIqamaOffsets(
+export async function replaceIqamaOffsets(
   connection: Connection,
+  offsets: readonly IqamaOffset[],
 ): Promise<void> {
   await connection.delete(iqamaOffsets);
+  for (const offset of offsets) {
+    await saveIqamaOffset(connection, offset);
+  }
 }

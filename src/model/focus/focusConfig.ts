@@ -25,3 +25,7 @@ export const DEFAULT_FOCUS_CONFIG: FocusConfig = {
   beforeMin: 5,
   afterMin: 20,
 };
+
+export function hasZeroLengthWindow(config: FocusConfig): boolean {
+  return config.beforeMin + config.afterMin === 0;
+}

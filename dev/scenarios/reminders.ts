@@ -49,6 +49,7 @@ export const REMINDERS_SCENARIOS = {
     },
   },
   'reminders-settings': {tab: 'SettingsTab', prepare: seedReminders},
+  'reminders-skipped': {tab: 'SettingsTab', prepare: seedOnboardedUser},
   'reminders-test-sent': {
     tab: 'SettingsTab',
     prepare: seedReminders,

@@ -16,9 +16,8 @@ test('the check-in card logs its prayer', async ({page}) => {
 test('reminders follow the settings and the permission', async ({page}) => {
   // The notification stand-in shows only in a wide window.
   await page.setViewportSize({width: 1000, height: 900});
-  await page.goto('/?scenario=no-logs');
+  await page.goto('/?scenario=reminders-skipped');
   const standIn = page.getByRole('region', {name: 'Notifications'});
-  await page.getByRole('tab', {name: 'Settings'}).click();
 
   await page.getByRole('switch', {name: 'Adhan'}).click();
   await expect(standIn).toContainText('36 pending');

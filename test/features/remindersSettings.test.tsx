@@ -6,14 +6,12 @@ import {toggleReminderPrayer} from '../../src/services/notifications/toggleRemin
 import {createTestServices} from '../createTestServices';
 import {advanceTime, pressControl, renderApp, resumeApp} from '../renderApp';
 
-const BEFORE_PROMPT = {tab: 'SettingsTab', prepare: seedOnboardedUser};
-
 function getAdhanSwitch() {
   return screen.getByRole('switch', {name: 'Adhan'});
 }
 
 it('asks for permission and schedules when a toggle is turned on', async () => {
-  const {fakes} = await renderApp(BEFORE_PROMPT);
+  const {fakes} = await renderApp(REMINDERS_SCENARIOS['reminders-skipped']);
 
   await pressControl('Adhan', 'switch');
 
@@ -22,7 +20,7 @@ it('asks for permission and schedules when a toggle is turned on', async () => {
 });
 
 it('keeps the toggle off and links to system settings after a refusal', async () => {
-  const {fakes} = await renderApp(BEFORE_PROMPT);
+  const {fakes} = await renderApp(REMINDERS_SCENARIOS['reminders-skipped']);
   fakes.notifier.promptResult = 'denied';
 
   await pressControl('Adhan', 'switch');
@@ -93,7 +91,7 @@ it('says that iqama reminders need iqama times', async () => {
 });
 
 it('delivers a test reminder within five seconds', async () => {
-  const {fakes} = await renderApp(BEFORE_PROMPT);
+  const {fakes} = await renderApp(REMINDERS_SCENARIOS['reminders-skipped']);
 
   await pressControl('Send a test reminder');
   await advanceTime(5000);

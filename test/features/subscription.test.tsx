@@ -1,9 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
+import {SCENARIOS} from '../../dev/scenarios';
 import {seedOnboardedUser, seedPremium} from '../../dev/scenarios/seeds';
-import {
-  stubEntitlementCheck,
-  SUBSCRIPTION_SCENARIOS,
-} from '../../dev/scenarios/subscription';
+import {stubEntitlementCheck} from '../../dev/scenarios/subscription';
 import {advanceTime, pressControl, renderApp, resumeApp} from '../renderApp';
 
 describe('the 7-day limit, with the server unreachable', () => {
@@ -47,9 +45,53 @@ describe('the 7-day limit, with the server unreachable', () => {
   });
 });
 
+it.each([
+  ['Prayer Focus', 'no-logs', /^Prayer Focus/, 'Apps to quiet'],
+  ['Insights', 'progress-free', /Premium/, /is your steadiest/],
+])(
+  'continues to %s after a purchase',
+  async (_feature, scenarioName, entryPoint, expectedText) => {
+    stubEntitlementCheck(await renderApp(SCENARIOS[scenarioName]));
+
+    await pressControl(entryPoint);
+    await pressControl(/^Subscribe for/);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  },
+);
+
+describe('a lapse', () => {
+  let services;
+  beforeEach(async () => {
+    services = await renderApp(SCENARIOS['focus-today-scheduled']);
+    stubEntitlementCheck(services);
+    jest
+      .spyOn(services.api, 'checkEntitlement')
+      .mockResolvedValueOnce({
+        premium: false,
+        expiresAt: null,
+        productId: null,
+      });
+    await resumeApp('2027-05-14T10:00:00-04:00');
+  });
+
+  it('turns Focus off and clears the shield', () => {
+    expect(screen.getByText('Prayer Focus · Off')).toBeOnTheScreen();
+    expect(services.fakes.focusShield.plan).toBeNull();
+  });
+
+  it('keeps the Focus settings for a resubscription', async () => {
+    await act(async () => services.fakes.billing.emitPurchase('monthly'));
+    await advanceTime();
+
+    expect(screen.getByText('Prayer Focus · Scheduled')).toBeOnTheScreen();
+    expect(services.fakes.focusShield.plan).not.toBeNull();
+  });
+});
+
 describe('the Settings row', () => {
   it('shows the plan and its expiry, and opens the subscription', async () => {
-    await renderApp(SUBSCRIPTION_SCENARIOS['subscription-settings-row']);
+    await renderApp(SCENARIOS['subscription-settings-row']);
 
     await pressControl('Subscription, Paid until May 11, 2028, Yearly');
 
@@ -77,7 +119,7 @@ it('recovers the subscription when onboarding ends after all data was deleted', 
 });
 
 describe('the subscription screen', () => {
-  const activeScenario = SUBSCRIPTION_SCENARIOS['subscription-active'];
+  const activeScenario = SCENARIOS['subscription-active'];
 
   it.each([
     ['ios', 'https://apps.apple.com/account/subscriptions'],
@@ -129,9 +171,7 @@ describe('the subscription screen', () => {
   });
 
   it('shows only the new plan after a lapsed user subscribes again', async () => {
-    stubEntitlementCheck(
-      await renderApp(SUBSCRIPTION_SCENARIOS['subscription-lapsed']),
-    );
+    stubEntitlementCheck(await renderApp(SCENARIOS['subscription-lapsed']));
     await pressControl('Restore purchases');
     expect(screen.getByText('Nothing to restore')).toBeOnTheScreen();
 

@@ -57,8 +57,11 @@ test('a flight between two airports, against the real server', async ({
   await pressButton(page, 'Show prayers');
   await expect(page.getByText('Dubai · 12:00 AM')).toBeVisible();
 
-  await context.setOffline(true);
   await pressButton(page, 'Back');
+  // The preview, unlike the phone, downloads a font when a screen first uses it.
+  await expect(page.getByRole('timer')).toBeVisible();
+  await page.evaluate('document.fonts.ready');
+  await context.setOffline(true);
   await pressButton(page, 'Travel');
   await expect(page.getByText('Needs a connection')).toBeVisible();
   await page.getByRole('radio', {name: 'Flight'}).click();

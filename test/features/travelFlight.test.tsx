@@ -158,6 +158,17 @@ describe('form', () => {
 });
 
 describe('schedule', () => {
+  it('shows the elapsed time, the local time and the time in both cities', async () => {
+    await renderFlightPane(TRAVEL_SCENARIOS['travel-flight']);
+
+    // simulateFlight puts Asr at minute 109, in Central European Summer Time.
+    expect(screen.getByText('1 h 49 min')).toBeOnTheScreen();
+    expect(screen.getByText('About 4:49 PM local time')).toBeOnTheScreen();
+    expect(
+      screen.getByText('3:49 PM in London · 6:49 PM in Dubai'),
+    ).toBeOnTheScreen();
+  });
+
   it('gives the Qibla relative to an aircraft that passes north of Makkah', async () => {
     await renderFlightPane(TRAVEL_SCENARIOS['travel-flight']);
 

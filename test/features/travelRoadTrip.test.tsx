@@ -7,10 +7,10 @@ function renderScenario(name) {
   return renderApp(TRAVEL_SCENARIOS[`travel-${name}`]);
 }
 
-async function chooseIstanbul() {
+async function chooseLocation(query, match) {
   await pressControl('Choose a place');
-  await enterText('City or airport', 'istanbul');
-  await pressControl(/^Istanbul/);
+  await enterText('City or airport', query);
+  await pressControl(match);
 }
 
 it('shows a free user the lock and no search', async () => {
@@ -79,7 +79,7 @@ describe('search', () => {
     await pressControl('Near me');
     expect(screen.getByText('Location access is off')).toBeOnTheScreen();
 
-    await chooseIstanbul();
+    await chooseLocation('istanbul', /^Istanbul/);
 
     expect(screen.getByRole('heading', {name: 'Istanbul'})).toBeOnTheScreen();
     expect(screen.queryByText('Location access is off')).toBeNull();
@@ -90,11 +90,21 @@ describe('search', () => {
     device.getPosition = () =>
       new Promise(resolve => setTimeout(resolve, 10_000, device.position));
     await pressControl('Near me');
-    await chooseIstanbul();
+    await chooseLocation('istanbul', /^Istanbul/);
 
     await advanceTime(10_000);
 
     expect(screen.getByRole('heading', {name: 'Istanbul'})).toBeOnTheScreen();
+  });
+
+  it('names a chosen airport with its code', async () => {
+    await renderScenario('start');
+
+    await chooseLocation('yyz', /^Toronto/);
+
+    expect(
+      screen.getByRole('heading', {name: 'Toronto (YYZ)'}),
+    ).toBeOnTheScreen();
   });
 
   it('repeats a recent search', async () => {
@@ -134,7 +144,7 @@ describe('failure', () => {
     const {api} = await renderScenario('recent');
     api.listMosques = () => Promise.reject(new Error('Network Error'));
 
-    await chooseIstanbul();
+    await chooseLocation('istanbul', /^Istanbul/);
 
     expect(screen.getByText('Needs a connection')).toBeOnTheScreen();
     expect(screen.getByRole('heading', {name: 'Toronto'})).toBeOnTheScreen();
@@ -145,7 +155,7 @@ describe('failure', () => {
     api.listMosques = jest
       .fn(async () => TORONTO_MOSQUES)
       .mockRejectedValueOnce(new Error('Network Error'));
-    await chooseIstanbul();
+    await chooseLocation('istanbul', /^Istanbul/);
 
     await pressControl('Retry');
 

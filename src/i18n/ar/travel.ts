@@ -34,7 +34,6 @@ export const travel = {
     directions: 'الاتجاهات',
     openInMaps: 'فتح في الخرائط',
     mapFailedTitle: 'تعذّر تحميل الخريطة',
-    mapFailedMessage: 'يمكن فتح موقع المسجد في تطبيق الخرائط.',
   },
   flight: {
     emptyTitle: 'مواقيت الصلاة في الجو',
@@ -47,7 +46,7 @@ export const travel = {
     confirmRemoval: 'إزالة',
     totalDuration: 'لمدة {{duration}}',
     // U+200F keeps a time out of the left-to-right run of a preceding Latin city name.
-    cityAndTime: '{{city}}\u200f، {{time}}',
+    pair: '{{first}}\u200f، {{second}}',
     prayerCount_zero: 'لا صلوات خلال هذه الرحلة',
     prayerCount_one: 'صلاة واحدة خلال هذه الرحلة',
     prayerCount_two: 'صلاتان خلال هذه الرحلة',
@@ -60,8 +59,7 @@ export const travel = {
     afterTakeoff: 'من الإقلاع',
     startsIn: 'تحين بعد {{duration}}',
     localTime: 'نحو {{time}} بالتوقيت المحلي',
-    cityTimes:
-      '{{originTime}} في {{origin}}\u200f، {{destinationTime}} في {{destination}}',
+    cityTime: '{{time}} في {{city}}',
     altitudeNote: 'يتأخر الغروب في الجو، فيُرجى الانتظار حتى تغيب الشمس.',
     methodFootnote:
       'المواقيت محسوبة لسطح الأرض تحت أقصر مسار. طريقة الحساب: {{method}}.',

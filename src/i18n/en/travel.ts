@@ -35,7 +35,6 @@ export const travel = {
     directions: 'Directions',
     openInMaps: 'Open in maps',
     mapFailedTitle: "The map couldn't load",
-    mapFailedMessage: 'You can still open this mosque in your maps app.',
   },
   flight: {
     emptyTitle: 'Prayer times in the air',
@@ -47,7 +46,7 @@ export const travel = {
     removeTitle: 'Remove this flight?',
     confirmRemoval: 'Remove',
     totalDuration: '{{duration}}',
-    cityAndTime: '{{city}} · {{time}}',
+    pair: '{{first}} · {{second}}',
     prayerCount_one: '{{count}} prayer during this flight',
     prayerCount_other: '{{count}} prayers during this flight',
     noPrayerTitle: 'No prayer begins during this flight',
@@ -56,10 +55,8 @@ export const travel = {
     afterTakeoff: 'after take-off',
     startsIn: 'In {{duration}}',
     localTime: 'About {{time}} local time',
-    cityTimes:
-      '{{originTime}} in {{origin}} · {{destinationTime}} in {{destination}}',
-    altitudeNote:
-      'The sun sets later at altitude. Wait until it has gone down.',
+    cityTime: '{{time}} in {{city}}',
+    altitudeNote: 'The sun sets later at altitude. Wait for it to set.',
     methodFootnote:
       'Times are for the ground below the shortest route. Method: {{method}}.',
     qibla: {

@@ -1,6 +1,6 @@
 import type {Coordinates} from '../geo/coordinates';
 import {calculateDistanceKm} from '../geo/greatCircle';
-import type {NamedLocation} from '../location/namedLocation';
+import type {LocationMatch, NamedLocation} from '../location/namedLocation';
 
 /** Either name is empty when unknown. */
 export interface MosqueSite extends Coordinates {
@@ -28,6 +28,19 @@ const ROAD_DETOUR_FACTOR = 1.3;
 const URBAN_DISTANCE_KM = 10;
 const URBAN_SPEED_KMH = 30;
 const HIGHWAY_SPEED_KMH = 80;
+
+/** An airport is named with its code, since it can be far from the centre of its city. */
+export function getSearchCenter({
+  location,
+  airport,
+}: LocationMatch): NamedLocation {
+  const suffix = airport ? ` (${airport.code})` : '';
+  return {
+    ...location,
+    name: location.name + suffix,
+    arabicName: location.arabicName && location.arabicName + suffix,
+  };
+}
 
 /** The precision at which a search centre leaves the phone: about 1 km. */
 export function roundCoordinates({

@@ -5,7 +5,7 @@ const CLOCK_PATTERN = /^(\d+)(?: ?: ?| )([0-5]?\d) ?h?$/;
 const HOURS_PATTERN = new RegExp(`^(${NUMBER}) ?(?:h ?(?:(\\d+) ?m?)?)?$`);
 const MINUTES_PATTERN = /^(\d+) ?m$/;
 /** "7.30" is 7:30 to some people and 7.3 hours to others. */
-const AMBIGUOUS_PATTERN = /^\d+\.(?!00)[0-5]\d$/;
+const AMBIGUOUS_PATTERN = /^\d+\.(?!00)[0-5]\d ?h?$/;
 
 /** Applied in order, these reduce English and Arabic wording to the units "h" and "m". */
 const REPLACEMENTS: readonly [RegExp, string][] = [

@@ -32,8 +32,6 @@ export function FlightForm({plan, onSaved}: FlightFormProps): ReactNode {
   const save = useSaveFlightPlan();
   const {control, handleSubmit, formState} = useForm({
     resolver: zodResolver(createFlightFormSchema(today)),
-    // The keyboard of the last field would cover the errors above it.
-    shouldFocusError: false,
     defaultValues: {
       origin: null,
       destination: null,
@@ -112,6 +110,7 @@ export function FlightForm({plan, onSaved}: FlightFormProps): ReactNode {
         enterKeyHint="done"
         value={duration.value}
         onChangeText={duration.onChange}
+        onSubmitEditing={() => submitForm()}
         error={
           errors.durationMinutes &&
           t(

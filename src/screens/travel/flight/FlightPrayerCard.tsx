@@ -12,11 +12,13 @@ import {
 import {useFormatter} from '../../../hooks/useFormatter';
 import type {FlightPrayer} from '../../../model/flight';
 import {
+  type FlightEndpoint,
   type FlightPlan,
   getCabinDirection,
 } from '../../../model/travel/flightPlan';
 import {PRAYER_ICONS} from '../../shared/prayerIcons';
 import {QiblaIndicator} from './QiblaIndicator';
+import {useJoinPair} from './useJoinPair';
 
 interface FlightPrayerCardProps {
   occurrence: FlightPrayer;
@@ -32,8 +34,17 @@ export function FlightPrayerCard({
 }: FlightPrayerCardProps): ReactNode {
   const {t} = useTranslation();
   const formatter = useFormatter();
+  const joinPair = useJoinPair();
   const {prayer, startsAt, timeZone, relativeQiblaAngle} = occurrence;
   const isNext = remainingMinutes !== null;
+
+  function formatCityTime({location}: FlightEndpoint): string {
+    return t('travel.flight.cityTime', {
+      city: formatter.formatLocationName(location),
+      time: formatter.formatTime(startsAt, location.timeZone),
+    });
+  }
+
   return (
     <Card
       accessible
@@ -59,18 +70,7 @@ export function FlightPrayerCard({
             })}
           </Text>
           <Text variant="caption" color="textMuted">
-            {t('travel.flight.cityTimes', {
-              origin: formatter.formatLocationName(origin.location),
-              originTime: formatter.formatTime(
-                startsAt,
-                origin.location.timeZone,
-              ),
-              destination: formatter.formatLocationName(destination.location),
-              destinationTime: formatter.formatTime(
-                startsAt,
-                destination.location.timeZone,
-              ),
-            })}
+            {joinPair(formatCityTime(origin), formatCityTime(destination))}
           </Text>
         </Box>
         {relativeQiblaAngle !== null && (

@@ -10,6 +10,7 @@ import {
   getArrivalTime,
 } from '../../../model/travel/flightPlan';
 import {RouteArc} from './RouteArc';
+import {useJoinPair} from './useJoinPair';
 
 interface RouteCardProps {
   plan: FlightPlan;
@@ -58,8 +59,8 @@ function EndpointLabel({
   instant,
   align,
 }: EndpointLabelProps): ReactNode {
-  const {t} = useTranslation();
   const formatter = useFormatter();
+  const joinPair = useJoinPair();
   const city = formatter.formatLocationName(location);
   const time = formatter.formatTime(instant, location.timeZone);
   return (
@@ -73,7 +74,7 @@ function EndpointLabel({
         </Text>
       </Box>
       <Text variant="caption" color="onSky" align={align}>
-        {airportCode ? t('travel.flight.cityAndTime', {city, time}) : time}
+        {airportCode ? joinPair(city, time) : time}
       </Text>
       <Text variant="caption" color="onSkyMuted" align={align}>
         {formatter.formatDate(getLocalDate(instant, location.timeZone))}

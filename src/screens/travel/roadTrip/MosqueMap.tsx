@@ -19,12 +19,12 @@ interface MosqueMapProps {
   name: string;
 }
 
-const MIN_HEIGHT_POINTS = 160;
+const MIN_HEIGHT_POINTS = 200;
 /** The height of everything else on the screen, which the map leaves in view. */
 const RESERVED_HEIGHT_POINTS = 420;
 const ILLUSTRATION_ASPECT_RATIO = 1.7;
 
-/** The Google map, or an illustration in a build with no Maps key. */
+/** The Google map, or an illustration when it fails or the build has no Maps key. */
 export function MosqueMap({coordinates, name}: MosqueMapProps): ReactNode {
   const {t} = useTranslation();
   const {colors, isDark} = useTheme();
@@ -34,24 +34,23 @@ export function MosqueMap({coordinates, name}: MosqueMapProps): ReactNode {
     useWindowDimensions().height - RESERVED_HEIGHT_POINTS,
   );
 
-  if (MapView === null) {
+  if (MapView === null || status === 'failed') {
     return (
-      <Box
-        aspectRatio={ILLUSTRATION_ASPECT_RATIO}
-        borderRadius="card"
-        overflow="hidden">
-        <SkyScene phase={isDark ? 'dusk' : 'morning'} arcFraction={0.1} />
-      </Box>
-    );
-  }
-  if (status === 'failed') {
-    return (
-      <Banner
-        icon={MapPinOff}
-        title={t('travel.mosque.mapFailedTitle')}
-        message={t('travel.mosque.mapFailedMessage')}
-        actions={[{label: t('common.retry'), onPress: retryLoading}]}
-      />
+      <>
+        <Card
+          aspectRatio={ILLUSTRATION_ASPECT_RATIO}
+          padding="none"
+          overflow="hidden">
+          <SkyScene phase={isDark ? 'dusk' : 'morning'} arcFraction={0.1} />
+        </Card>
+        {MapView !== null && (
+          <Banner
+            icon={MapPinOff}
+            title={t('travel.mosque.mapFailedTitle')}
+            actions={[{label: t('common.retry'), onPress: retryLoading}]}
+          />
+        )}
+      </>
     );
   }
   return (

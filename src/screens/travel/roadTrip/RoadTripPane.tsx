@@ -6,6 +6,7 @@ import {Button, StatusMessage} from '../../../components';
 import {useMapLinks} from '../../../hooks/travel/useMapLinks';
 import type {MosqueSearch} from '../../../hooks/travel/useMosqueSearch';
 import type {NamedLocation} from '../../../model/location/namedLocation';
+import {getSearchCenter} from '../../../model/travel/mosques';
 import {PositionFailureBanner} from '../../shared/location/PositionFailureBanner';
 import {LocationSheet} from '../LocationSheet';
 import {PaneLayout} from '../PaneLayout';
@@ -23,6 +24,8 @@ export function RoadTripPane({search}: RoadTripPaneProps): ReactNode {
   const [isChoosingLocation, setIsChoosingLocation] = useState(false);
   const {result, positionFailure} = search;
   const isLocating = result.status === 'locating';
+  const isLoading = isLocating || result.status === 'searching';
+  const hasMosques = Boolean(result.list?.mosques.length);
   const displayedCenter = result.list?.center ?? search.center;
 
   const nearDeviceAction = {
@@ -49,7 +52,7 @@ export function RoadTripPane({search}: RoadTripPaneProps): ReactNode {
   return (
     <PaneLayout
       resultAction={
-        Boolean(result.list?.mosques.length) && (
+        (isLoading || hasMosques) && (
           <Button {...mapsAction} icon={MapPinSearch} variant="secondary" />
         )
       }>
@@ -85,7 +88,7 @@ export function RoadTripPane({search}: RoadTripPaneProps): ReactNode {
       <LocationSheet
         isVisible={isChoosingLocation}
         title={t('travel.roadTrip.choosePlace')}
-        onSelect={match => chooseLocation(match.location)}
+        onSelect={match => chooseLocation(getSearchCenter(match))}
         onClose={() => setIsChoosingLocation(false)}>
         {recentSearches}
       </LocationSheet>

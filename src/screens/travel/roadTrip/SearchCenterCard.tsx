@@ -13,6 +13,7 @@ import {
 } from '../../../components';
 import {useFormatter} from '../../../hooks/useFormatter';
 import type {NamedLocation} from '../../../model/location/namedLocation';
+import {useIsNarrowLayout} from '../../../theme';
 
 interface SearchCenterCardProps {
   /** Null while the device's position is pending. */
@@ -28,6 +29,7 @@ export function SearchCenterCard({
 }: SearchCenterCardProps): ReactNode {
   const {t} = useTranslation();
   const formatter = useFormatter();
+  const isNarrow = useIsNarrowLayout();
   return (
     <GradientCard padding="lg" paddingBottom="sm" gap="xs">
       <Row gap="md" justifyContent="space-between">
@@ -39,8 +41,16 @@ export function SearchCenterCard({
         <Icon icon={Mosque} color="goldSoft" size={28} strokeWidth={1.5} />
       </Row>
       <Row flexWrap="wrap" columnGap="sm">
-        <Pill {...nearDeviceAction} tone="sky" icon={LocateFixed} />
-        <Pill {...chooseLocationAction} tone="sky" icon={Search} />
+        <Pill
+          {...nearDeviceAction}
+          tone="sky"
+          icon={isNarrow ? undefined : LocateFixed}
+        />
+        <Pill
+          {...chooseLocationAction}
+          tone="sky"
+          icon={isNarrow ? undefined : Search}
+        />
       </Row>
     </GradientCard>
   );

@@ -65,13 +65,11 @@ describe('a lapse', () => {
   beforeEach(async () => {
     services = await renderApp(SCENARIOS['focus-today-scheduled']);
     stubEntitlementCheck(services);
-    jest
-      .spyOn(services.api, 'checkEntitlement')
-      .mockResolvedValueOnce({
-        premium: false,
-        expiresAt: null,
-        productId: null,
-      });
+    jest.spyOn(services.api, 'checkEntitlement').mockResolvedValueOnce({
+      premium: false,
+      expiresAt: null,
+      productId: null,
+    });
     await resumeApp('2027-05-14T10:00:00-04:00');
   });
 

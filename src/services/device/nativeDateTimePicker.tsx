@@ -1,5 +1,8 @@
-import NativePicker from '@react-native-community/datetimepicker';
-import {type ReactNode, useCallback} from 'react';
+import NativePicker, {
+  type BaseProps,
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
+import {type ReactNode, useEffect, useEffectEvent} from 'react';
 import {Platform} from 'react-native';
 import {
   createInstant,
@@ -12,32 +15,13 @@ import type {DateTimePicker, DateTimePickerProps} from './DateTimePicker';
 const PICKER_TIME_ZONE = 'UTC';
 const TIME_MODE_DATE = '2000-01-01';
 
-function NativePickerView({
+function getBaseProps({
   mode,
   value,
   minimumDate,
   maximumDate,
-  accessibilityLabel,
-  language,
-  isDark,
-  uses24HourClock,
-  onChange,
-  onDismiss,
-}: DateTimePickerProps): ReactNode {
-  // Android reopens its dialog whenever a handler's identity changes.
-  const reportValue = useCallback(
-    (_event: unknown, instant: Date) =>
-      onChange(
-        (mode === 'date' ? getLocalDate : getClockTime)(
-          instant,
-          PICKER_TIME_ZONE,
-        ),
-      ),
-    [mode, onChange],
-  );
-  const sharedProps = {
-    mode,
-    accessibilityLabel,
+}: DateTimePickerProps): BaseProps {
+  return {
     timeZoneName: PICKER_TIME_ZONE,
     value:
       mode === 'date'
@@ -49,25 +33,54 @@ function NativePickerView({
     maximumDate: maximumDate
       ? createInstant(maximumDate, '23:59', PICKER_TIME_ZONE)
       : undefined,
-    onValueChange: reportValue,
   };
-  return Platform.OS === 'ios' ? (
+}
+
+function reportValue(
+  {mode, onChange}: DateTimePickerProps,
+  instant: Date,
+): void {
+  const getValue = mode === 'date' ? getLocalDate : getClockTime;
+  onChange(getValue(instant, PICKER_TIME_ZONE));
+}
+
+function IosWheel(props: DateTimePickerProps): ReactNode {
+  const hourCycle = props.uses24HourClock ? 'h23' : 'h12';
+  return (
     <NativePicker
-      {...sharedProps}
+      {...getBaseProps(props)}
+      mode={props.mode}
       display="spinner"
-      themeVariant={isDark ? 'dark' : 'light'}
-      locale={`${language}@calendar=gregorian;hours=${uses24HourClock ? 'h23' : 'h12'}`}
-    />
-  ) : (
-    <NativePicker
-      {...sharedProps}
-      is24Hour={uses24HourClock}
-      onDismiss={onDismiss}
+      accessibilityLabel={props.accessibilityLabel}
+      themeVariant={props.isDark ? 'dark' : 'light'}
+      locale={`${props.language}@calendar=gregorian;hours=${hourCycle}`}
+      onValueChange={(_event, instant) => reportValue(props, instant)}
     />
   );
 }
 
-export const nativeDateTimePicker: DateTimePicker = {
-  presentation: Platform.OS === 'ios' ? 'inline' : 'dialog',
-  View: NativePickerView,
-};
+/** Opens once: the library's component would reopen the dialog on every render. */
+function AndroidDialog(props: DateTimePickerProps): ReactNode {
+  const {mode} = props;
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      ...getBaseProps(props),
+      mode,
+      is24Hour: props.uses24HourClock,
+      onValueChange: (_event, instant) => reportValue(props, instant),
+      onDismiss: props.onDismiss,
+    }),
+  );
+  useEffect(() => {
+    openDialog();
+    return () => {
+      DateTimePickerAndroid.dismiss(mode);
+    };
+  }, [mode]);
+  return null;
+}
+
+export const nativeDateTimePicker: DateTimePicker =
+  Platform.OS === 'ios'
+    ? {presentation: 'inline', View: IosWheel}
+    : {presentation: 'dialog', View: AndroidDialog};

@@ -1,9 +1,13 @@
 import './fonts.css';
 import './preview.css';
 import {createRoot} from 'react-dom/client';
+import {enableScreens} from 'react-native-screens';
 import {SCENARIOS} from '../scenarios';
 import {createPreviewServices} from './createPreviewServices';
 import {Preview} from './Preview';
+
+// As on a phone, inactive screens are detached, so that their controls cannot take focus.
+enableScreens();
 
 const root = createRoot(document.getElementById('app') as HTMLElement);
 

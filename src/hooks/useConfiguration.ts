@@ -6,11 +6,13 @@ import type {Configuration} from '../model/settings/configuration';
 import {loadConfiguration} from '../services/settings/loadConfiguration';
 import {DATABASE_QUERY_KEY} from './queryClient';
 
+export const CONFIGURATION_QUERY_KEY = [DATABASE_QUERY_KEY, 'configuration'];
+
 /** For the app root, which provides the result to `useConfiguration`. */
 export function useConfigurationQuery(): UseQueryResult<Configuration> {
   const services = useServices();
   return useQuery({
-    queryKey: [DATABASE_QUERY_KEY, 'configuration'],
+    queryKey: CONFIGURATION_QUERY_KEY,
     queryFn: () => loadConfiguration(services),
   });
 }

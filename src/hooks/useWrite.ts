@@ -12,7 +12,7 @@ export type Write<Input = void, Result = void> = UseMutationResult<
 >;
 
 /**
- * Binds an operation that writes to the database. Success rebuilds the schedules, and
+ * Binds an operation that writes to the database. The schedules are rebuilt after it, and a
  * failure shows "Couldn't save, try again". Close a form in `mutate`'s `onSuccess`, so
  * that a failure keeps what was typed.
  */
@@ -24,7 +24,7 @@ export function useWrite<Input = void, Result = void>(
   const synchronizeSchedules = useSynchronizeSchedules();
   return useMutation({
     mutationFn: (input: Input) => operation(services, input),
-    onSuccess: () => {
+    onSettled: () => {
       // Deferred, so that the screen shows the change before a week is planned.
       setTimeout(synchronizeSchedules, 0);
     },

@@ -7,9 +7,7 @@ import type {
 } from '../../../model/logging/prayerLog';
 import type {Connection} from '../Database';
 import {prayerLogs} from '../schema';
-
-/** Keeps a statement far below SQLite's limit of 32,766 parameters. */
-const INSERT_BATCH_SIZE = 500;
+import {splitIntoBatches} from './batches';
 
 function matchKey({date, prayer}: PrayerKey): SQL | undefined {
   return and(eq(prayerLogs.date, date), eq(prayerLogs.prayer, prayer));
@@ -33,10 +31,10 @@ export async function insertPrayerLogs(
   connection: Connection,
   logs: readonly PrayerLog[],
 ): Promise<void> {
-  for (let index = 0; index < logs.length; index += INSERT_BATCH_SIZE) {
+  for (const batch of splitIntoBatches(logs)) {
     await connection
       .insert(prayerLogs)
-      .values(logs.slice(index, index + INSERT_BATCH_SIZE))
+      .values(batch)
       .onConflictDoNothing({target: [prayerLogs.date, prayerLogs.prayer]});
   }
 }

@@ -74,7 +74,7 @@ module.exports = {
       },
     },
     {
-      files: ['src/**', 'App.tsx', 'index.js'],
+      files: ['src/**', 'App.tsx', 'registerApp.tsx', './index.js'],
       excludedFiles: TEST_FILES,
       rules: {
         'no-console': 'error',
@@ -102,7 +102,12 @@ module.exports = {
           {
             zones: [
               {
-                target: ['./src', './App.tsx', './index.js'],
+                target: [
+                  './src',
+                  './App.tsx',
+                  './registerApp.tsx',
+                  './index.js',
+                ],
                 from: ['./dev', './test', './e2e'],
               },
               forbidImports('model', [

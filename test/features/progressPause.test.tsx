@@ -34,6 +34,24 @@ it('starts an open pause today with one tap', async () => {
   expect(await readPauseDates(services)).toEqual([['2027-05-12', null]]);
 });
 
+it.each([
+  ['an incomplete', '2027-05-12', 'oooo.'],
+  ['a complete', '2027-05-13', 'ooooo'],
+])(
+  'at 00:30 after %s day, starts the pause on %s',
+  async (_name, expected, pattern) => {
+    const services = await renderApp({
+      ...createProgressScenario({days: [pattern]}),
+      now: '2027-05-13T00:30:00-04:00',
+      routes: [{name: 'PauseTracking'}],
+    });
+
+    await pressControl('Pause from today');
+
+    expect(await readPauseDates(services)).toEqual([[expected, null]]);
+  },
+);
+
 it('leaves no pause when tracking resumes on its first day', async () => {
   const services = await renderPauseScreen({
     startDate: '2027-05-12',

@@ -114,6 +114,6 @@ it.each([
 it('shows the true and magnetic bearings without a magnetometer', async () => {
   await renderApp(QIBLA_SCENARIOS['qibla-unavailable']);
 
-  expect(screen.getByText('55°')).toBeOnTheScreen();
+  expect(screen.getByText('55° northeast')).toBeOnTheScreen();
   expect(screen.getByText(/the Qibla is at 65°/)).toBeOnTheScreen();
 });

@@ -4,7 +4,7 @@ export const progress = {
     message: 'بلمسة على إحدى الصلوات في صفحة اليوم يبدأ سجل تقدّمك.',
     action: 'الانتقال إلى اليوم',
   },
-  days_zero: '{{count}} يوم',
+  days_zero: 'صفر',
   days_one: 'يوم واحد',
   days_two: 'يومان',
   days_few: '{{count}} أيام',

@@ -27,7 +27,7 @@ export const qibla = {
     title: 'Compass unavailable',
     message:
       "This phone can't sense direction. On a handheld compass, the Qibla is at {{angle}}.",
-    reference: '{{point}}, clockwise from true north',
+    reference: 'Clockwise from true north',
   },
   nearKaaba:
     'This close to the Kaaba, the direction depends on your exact location.',

@@ -1,4 +1,5 @@
 import {addDays, countDaysBetween, type LocalDate} from '../calendar/localDate';
+import {PRAYERS} from '../schedule';
 import {isDatePaused, type TrackingPause} from './trackingPause';
 
 export type PauseDates = Omit<TrackingPause, 'id'>;
@@ -8,6 +9,17 @@ export function findActivePause(
   today: LocalDate,
 ): TrackingPause | undefined {
   return pauses.find(pause => isDatePaused(today, [pause]));
+}
+
+/** Between midnight and Fajr, `trackingDate` is yesterday. A new pause covers it unless it is complete. */
+export function getPauseStartDate(
+  today: LocalDate,
+  trackingDate: LocalDate,
+  trackingDateLogCount: number,
+): LocalDate {
+  return trackingDate < today && trackingDateLogCount < PRAYERS.length
+    ? trackingDate
+    : today;
 }
 
 /** An open pause is counted up to and including `today`. */

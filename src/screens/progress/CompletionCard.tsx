@@ -1,7 +1,11 @@
 import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Box, Card, SegmentedControl, Text} from '../../components';
-import {countMarks, type MarkedDay} from '../../model/progress/completion';
+import {
+  countMarks,
+  hasMark,
+  type MarkedDay,
+} from '../../model/progress/completion';
 import {DAYS_PER_WEEK} from '../../model/progress/insights';
 import {RECENT_DAY_COUNT} from '../../model/progress/summary';
 import {useIsNarrowLayout} from '../../theme';
@@ -46,12 +50,16 @@ function CompletionTotal({days}: {days: readonly MarkedDay[]}): ReactNode {
   const {t} = useTranslation();
   const {loggedCount, dueCount} = countMarks(days);
   const hasLogs = loggedCount > 0;
+  const isPaused = dueCount === 0 && days.some(day => hasMark(day, 'paused'));
+  const emptyTitle = isPaused
+    ? t('progress.marks.paused')
+    : t('progress.chart.nothingLogged');
   return (
     <Box accessible flexGrow={1} flexShrink={1} justifyContent="center">
       <Text variant="heading">
         {hasLogs
           ? t('progress.fraction', {part: loggedCount, total: dueCount})
-          : t('progress.chart.nothingLogged')}
+          : emptyTitle}
       </Text>
       <Text variant="caption" color="textMuted">
         {t(hasLogs ? 'progress.chart.logged' : 'progress.chart.inPeriod')}

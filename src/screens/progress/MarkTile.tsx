@@ -1,7 +1,7 @@
 import type {LucideIcon} from 'lucide-react-native';
 import Clock from 'lucide-react-native/icons/clock';
 import Dot from 'lucide-react-native/icons/dot';
-import Pause from 'lucide-react-native/icons/pause';
+import Minus from 'lucide-react-native/icons/minus';
 import type {ComponentProps, ReactNode} from 'react';
 import {Box, Icon} from '../../components';
 import type {Mark} from '../../model/progress/completion';
@@ -17,14 +17,18 @@ type TileProps = ComponentProps<typeof Box>;
 const MARK_SHAPES: Record<Mark, TileProps & {icon?: LucideIcon}> = {
   onTime: {backgroundColor: 'primary'},
   late: {backgroundColor: 'primaryMuted', icon: Clock},
-  notLogged: {borderWidth: 1, borderColor: 'outline'},
+  notLogged: {
+    backgroundColor: 'background',
+    borderWidth: 1,
+    borderColor: 'primaryMuted',
+  },
   upcoming: {
     borderWidth: 1,
     borderColor: 'outline',
     borderStyle: 'dashed',
     opacity: 0.6,
   },
-  paused: {backgroundColor: 'background', icon: Pause},
+  paused: {backgroundColor: 'background', icon: Minus},
   untracked: {icon: Dot},
 };
 const CHART_SIZE: TileProps = {

@@ -1,4 +1,4 @@
-import Pause from 'lucide-react-native/icons/pause';
+import Minus from 'lucide-react-native/icons/minus';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Box, Icon, Row} from '../../components';
@@ -82,7 +82,7 @@ function CalendarCell({day}: {day: MarkedDay}): ReactNode {
         borderRadius="pill"
         backgroundColor={isPaused ? 'background' : 'transparent'}>
         {isPaused ? (
-          <Icon icon={Pause} color="textMuted" size={14} />
+          <Icon icon={Minus} color="textMuted" size={14} />
         ) : (
           <ChartText>{dayNumber}</ChartText>
         )}

@@ -2,7 +2,7 @@ import CirclePause from 'lucide-react-native/icons/circle-pause';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StatusMessage} from '../../components';
-import {useSavePause} from '../../hooks/progress/usePauseWrites';
+import {useStartPause} from '../../hooks/progress/usePauseWrites';
 import {useConfiguration} from '../../hooks/useConfiguration';
 import type {LocalDate} from '../../model/calendar/localDate';
 import {findActivePause} from '../../model/progress/pauseRules';
@@ -16,7 +16,7 @@ export function PauseStatusCard({today}: PauseStatusCardProps): ReactNode {
   const {t} = useTranslation();
   const pause = findActivePause(useConfiguration().trackingPauses, today);
   const resumeActions = useResumeActions(pause, today);
-  const {mutate: savePause} = useSavePause();
+  const {mutate: startPause} = useStartPause();
   if (pause) {
     return (
       <StatusMessage
@@ -40,7 +40,7 @@ export function PauseStatusCard({today}: PauseStatusCardProps): ReactNode {
       actions={[
         {
           label: t('progress.pause.start'),
-          onPress: () => savePause({startDate: today, endDate: null}),
+          onPress: () => startPause(today),
         },
       ]}
     />

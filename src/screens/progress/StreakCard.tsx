@@ -1,7 +1,8 @@
-import Pause from 'lucide-react-native/icons/pause';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Sprout from 'lucide-react-native/icons/sprout';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import {
   Box,
   GradientCard,
@@ -21,7 +22,7 @@ import {
 } from '../../model/progress/completion';
 import type {Streaks} from '../../model/progress/streak';
 import {PRAYERS} from '../../model/schedule';
-import {useIsNarrowLayout} from '../../theme';
+import {getMaxFontScale, useIsNarrowLayout} from '../../theme';
 import {ChartText} from './ChartText';
 
 interface StreakCardProps {
@@ -29,16 +30,21 @@ interface StreakCardProps {
   currentDay: MarkedDay;
 }
 
+/** Fits the headline's longest word. With enlarged text, the ring wraps below it. */
+const MIN_HEADLINE_WIDTH_POINTS = 110;
+
 /** Leads with the streak, or with the day's count while there is no streak. */
 export function StreakCard({streaks, currentDay}: StreakCardProps): ReactNode {
   const formatter = useFormatter();
   const isNarrow = useIsNarrowLayout();
+  const {fontScale} = useWindowDimensions();
+  const textScale = Math.min(fontScale, getMaxFontScale('subtitle'));
   const hasStreak = streaks.currentDays > 0;
   const badges = <StreakBadges {...streaks} />;
   return (
     <GradientCard gap="md">
-      <Row gap="md">
-        <Box flex={1} gap="sm">
+      <Row gap="md" flexWrap="wrap">
+        <Box flex={1} minWidth={MIN_HEADLINE_WIDTH_POINTS * textScale} gap="sm">
           {hasStreak ? (
             <StreakHeadline dayCount={streaks.currentDays} />
           ) : (
@@ -153,7 +159,7 @@ function DayRing({day}: {day: MarkedDay}): ReactNode {
       strokeWidth={9}>
       {loggedCount === 0 ? (
         <Icon
-          icon={hasMark(day, 'paused') ? Pause : Sprout}
+          icon={hasMark(day, 'paused') ? CirclePause : Sprout}
           color="goldSoft"
           size={32}
         />

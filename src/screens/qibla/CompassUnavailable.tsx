@@ -3,11 +3,8 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner, GradientCard, Text} from '../../components';
 import {useFormatter} from '../../hooks/useFormatter';
-import {
-  getCompassPoint,
-  type QiblaTarget,
-  roundBearing,
-} from '../../model/qibla/qiblaTarget';
+import {type QiblaTarget, roundBearing} from '../../model/qibla/qiblaTarget';
+import {describeBearing} from './describeBearing';
 import {FactCard} from './FactCard';
 import {KaabaMarker} from './KaabaMarker';
 
@@ -31,17 +28,15 @@ export function CompassUnavailable({
         })}
       />
       <GradientCard alignItems="center" gap="sm" paddingVertical="xxl">
-        <KaabaMarker size={64} />
+        <KaabaMarker size={80} />
         <Text variant="small" color="onSky" align="center">
           {t('qibla.bearing')}
         </Text>
-        <Text variant="display" color="onSky">
-          {t('qibla.degrees', {count: roundBearing(bearingDegrees)})}
+        <Text variant="title" color="onSky" align="center">
+          {describeBearing(bearingDegrees, t)}
         </Text>
-        <Text color="onSky" align="center">
-          {t('qibla.unavailable.reference', {
-            point: t(`qibla.points.${getCompassPoint(bearingDegrees)}`),
-          })}
+        <Text variant="caption" color="onSky" align="center">
+          {t('qibla.unavailable.reference')}
         </Text>
       </GradientCard>
       <FactCard

@@ -3,13 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {Row} from '../../components';
 import {useGuidanceStore} from '../../hooks/qibla/useGuidanceStore';
 import {useFormatter} from '../../hooks/useFormatter';
-import {
-  getCompassPoint,
-  type QiblaTarget,
-  roundBearing,
-} from '../../model/qibla/qiblaTarget';
+import type {QiblaTarget} from '../../model/qibla/qiblaTarget';
 import {CalibrationBanner} from './CalibrationBanner';
 import {CompassDial} from './CompassDial';
+import {describeBearing} from './describeBearing';
 import {FactCard} from './FactCard';
 import {TurnPrompt} from './TurnPrompt';
 
@@ -30,10 +27,7 @@ export function LiveCompass({target}: LiveCompassProps): ReactNode {
       <Row alignItems="stretch" flexWrap="wrap" gap="md">
         <FactCard
           label={t('qibla.bearing')}
-          value={t('qibla.bearingValue', {
-            angle: t('qibla.degrees', {count: roundBearing(bearingDegrees)}),
-            point: t(`qibla.points.${getCompassPoint(bearingDegrees)}`),
-          })}
+          value={describeBearing(bearingDegrees, t)}
         />
         <FactCard
           label={t('qibla.distance')}

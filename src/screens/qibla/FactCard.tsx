@@ -10,7 +10,7 @@ interface FactCardProps {
 export function FactCard({label, value}: FactCardProps): ReactNode {
   const isNarrow = useIsNarrowLayout();
   return (
-    <Card accessible flexGrow={1} padding={isNarrow ? 'md' : 'lg'}>
+    <Card accessible tabIndex={0} flexGrow={1} padding={isNarrow ? 'md' : 'lg'}>
       <Text variant="caption" color="textMuted">
         {label}
       </Text>

@@ -61,7 +61,7 @@ export const progress = {
       unchanged: 'Level with last week',
     },
     weekChangeDetail:
-      '{{percent}}% logged, after {{previousPercent}}% the week before',
+      '{{percent}}% logged, {{previousPercent}}% the week before',
     weekdays: 'Your week, day by day',
     highestWeekday: '{{weekday}} is your fullest day',
     weekdaysDetail: 'Share of prayers logged',

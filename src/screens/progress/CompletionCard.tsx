@@ -25,7 +25,7 @@ export function CompletionCard({recentDays}: CompletionCardProps): ReactNode {
     <Card gap="md">
       <Box flexDirection={isNarrow ? 'column' : 'row'} gap="sm">
         <CompletionTotal days={days} />
-        <Box minWidth={156}>
+        <Box width={isNarrow ? '100%' : '50%'}>
           <SegmentedControl
             accessibilityLabel={t('progress.chart.period')}
             options={[DAYS_PER_WEEK, RECENT_DAY_COUNT].map(count => ({

@@ -111,7 +111,7 @@ describe('Today', () => {
   it('opens the current Ramadan from the card, and follows its adjustment', async () => {
     await renderApp(RAMADAN_SCENARIOS['ramadan-today']);
 
-    await pressControl(/^Ramadan Day 8, Suhoor ends 5:5[67] AM, Iftar 5:48 PM/);
+    await pressControl(/^Ramadan Day 8 Suhoor ends 5:57 AM Iftar 5:48 PM/);
     await pressControl('Adjust dates');
     await pressControl('Decrease First day');
     await pressControl('Save');
@@ -142,7 +142,9 @@ describe('on the evening of day 29', () => {
     await pressControl('No, one more fast');
     await restartApp(services);
 
-    expect(screen.getByLabelText(/^Tomorrow Day 30/)).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', {name: /^Tomorrow Day 30/}),
+    ).toBeOnTheScreen();
     expect(screen.queryByText('Is tomorrow Eid?')).toBeNull();
   });
 

@@ -121,6 +121,7 @@ export const ramadan = {
     coverage: 'تشمل التذكيرات',
     noLocation: 'يلزم تحديد موقعك لتذكيرات السحور والإفطار',
     next: 'التالي في {{date}} عند {{time}}',
+    noOffset: 'في وقته',
     timetable: 'إمساكية رمضان',
     estimateNote:
       '* وقت تقديري في خط العرض هذا. يُرجى الرجوع إلى الجهات المحلية.',
@@ -157,7 +158,7 @@ export const ramadan = {
     tomorrow: 'غدًا',
     suhoor: 'نهاية السحور',
     iftar: 'الإفطار',
-    open: 'فتح صفحة رمضان',
+    open: 'فتح تقويم رمضان',
   },
   eid: {
     isTomorrow: 'هل العيد غدًا؟',

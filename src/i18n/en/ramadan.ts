@@ -93,6 +93,7 @@ export const ramadan = {
     coverage: 'Reminders cover',
     noLocation: 'Set your location to get suhoor and iftar reminders',
     next: 'Next: {{date}}, {{time}}',
+    noOffset: 'On time',
     timetable: 'Fasting times',
     estimateNote: '* Estimated for this latitude. Check local guidance.',
     suhoor: {
@@ -129,7 +130,7 @@ export const ramadan = {
     tomorrow: 'Tomorrow',
     suhoor: 'Suhoor ends',
     iftar: 'Iftar',
-    open: 'open Ramadan',
+    open: 'Opens the Ramadan calendar',
   },
   eid: {
     isTomorrow: 'Is tomorrow Eid?',

@@ -69,6 +69,8 @@ export function RamadanScreen(): ReactNode {
   const {content, headerAccessory, footer} = sectionParts[section];
   return (
     <Screen
+      // Resets the scroll offset for each section.
+      key={section}
       title={t('ramadan.title')}
       headerAccessory={headerAccessory}
       pinnedHeader={

@@ -1,8 +1,10 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Box,
   CheckMark,
+  Icon,
   Pill,
   PressableBox,
   Row,
@@ -83,6 +85,9 @@ export function FastRow({
           )}
         </Box>
         {fast.madeUpOn !== null && <CheckMark isChecked />}
+        {fast.madeUpOn === null && !canMakeUp && (
+          <Icon icon={ChevronRight} color="textMuted" size={18} isDirectional />
+        )}
       </PressableBox>
       {canMakeUp && (
         <Box maxWidth="52%">

@@ -66,7 +66,11 @@ export function FastReminderCard({
       <StepperRow
         title={t(`ramadan.reminders.${kind}.offset`)}
         value={offsetMin}
-        valueLabel={formatter.formatMinutes(offsetMin)}
+        valueLabel={
+          offsetMin === 0
+            ? t('ramadan.reminders.noOffset')
+            : formatter.formatMinutes(offsetMin)
+        }
         minimum={0}
         maximum={MAX_FAST_REMINDER_OFFSET_MINUTES}
         step={OFFSET_STEP_MINUTES}

@@ -49,10 +49,7 @@ export function FastingDayCard({
   ];
   return (
     <PressableBox
-      aria-label={formatter.formatList([
-        ...columns.map(column => column.join(' ')),
-        t('ramadan.today.open'),
-      ])}
+      accessibilityHint={t('ramadan.today.open')}
       onPress={openRamadan}>
       <Card paddingVertical="sm">
         <Row flexWrap="wrap" minHeight={40} columnGap="md" rowGap="xs">

@@ -23,7 +23,7 @@ export const focus = {
     noPrayers: 'لا توجد صلوات مختارة',
     noDays: 'لا توجد أيام مختارة',
     zeroLength: 'مدة فترة الهدوء صفر',
-    paused: 'التتبّع متوقف مؤقتًا',
+    paused: 'المتابعة متوقفة مؤقتًا',
     subscriptionUnconfirmed: 'يلزم اتصال بالإنترنت',
   },
   timeline: {
@@ -138,7 +138,7 @@ export const focus = {
     },
     paused: {
       title: 'لا فترات هدوء في أيام الإيقاف',
-      message: 'يعود تركيز الصلاة عند استئناف التتبّع.',
+      message: 'يعود تركيز الصلاة عند استئناف المتابعة.',
       action: 'إدارة الإيقاف المؤقت',
     },
     subscriptionUnconfirmed: {

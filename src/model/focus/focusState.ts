@@ -1,7 +1,7 @@
 import {MS_PER_DAY, MS_PER_MINUTE} from '../calendar/duration';
 import {getLocalDate} from '../calendar/timeZone';
 import {
-  type Entitlement,
+  getCacheAgeMs,
   getPremiumDeadline,
   isPremium,
 } from '../entitlement/entitlement';
@@ -98,21 +98,11 @@ function floorToMinute(instant: Date): Date {
   return new Date(instant.getTime() - (instant.getTime() % MS_PER_MINUTE));
 }
 
-function isDailyCheckOverdue(
-  entitlement: Entitlement | null,
-  now: Date,
-): boolean {
-  const lastCheckedAt = entitlement?.lastCheckedAt;
-  return (
-    !lastCheckedAt || now.getTime() - Date.parse(lastCheckedAt) > MS_PER_DAY
-  );
-}
-
 /** The one source of both the displayed status and the system's plan. */
 export function getFocusState(now: Date, inputs: FocusInputs): FocusState {
   const {focusConfig, calculation, entitlement, trackingPauses} = inputs;
   const premiumDeadline = getPremiumDeadline(entitlement);
-  if (premiumDeadline === null || !isPremium(entitlement, now)) {
+  if (!entitlement || !premiumDeadline || !isPremium(entitlement, now)) {
     return createOffState('locked');
   }
   if (calculation === null) {
@@ -148,7 +138,7 @@ export function getFocusState(now: Date, inputs: FocusInputs): FocusState {
     return createOffState('paused', intervals);
   }
   // A weekly window can lie just past the deadline, which each daily check moves forward.
-  if (!firstInterval && isDailyCheckOverdue(entitlement, now)) {
+  if (!firstInterval && getCacheAgeMs(entitlement, now) > MS_PER_DAY) {
     return createOffState('subscriptionUnconfirmed');
   }
   return {status: 'scheduled', nextWindow, intervals};

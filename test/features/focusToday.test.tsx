@@ -44,11 +44,13 @@ describe('the chip', () => {
     expect(screen.getByText('Prayer Focus · Scheduled')).toBeOnTheScreen();
   });
 
-  it('is marked as Premium for a free user', async () => {
+  it('opens the paywall for a free user', async () => {
     await renderApp({prepare: seedOnboardedUser});
 
+    await pressControl('Prayer Focus · Off, Premium');
+
     expect(
-      screen.getByRole('button', {name: 'Prayer Focus · Off, Premium'}),
+      screen.getByRole('button', {name: /^Subscribe for/}),
     ).toBeOnTheScreen();
   });
 
@@ -64,6 +66,14 @@ describe('the chip', () => {
 
     expect(screen.getByText(/needs iOS 16 or later/)).toBeOnTheScreen();
   });
+});
+
+it('opens Setup from the Settings row, which shows the status', async () => {
+  await renderApp({tab: 'SettingsTab', prepare: seedFocus});
+
+  await pressControl('Prayer Focus, Scheduled');
+
+  expect(screen.getByText('Apps to quiet')).toBeOnTheScreen();
 });
 
 describe('logging during the Dhuhr window', () => {

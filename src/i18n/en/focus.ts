@@ -141,6 +141,7 @@ export const focus = {
       title: "Couldn't confirm your subscription",
       message:
         'Open Sukun with a connection before the next window, and Prayer Focus carries on.',
+      action: 'View subscription',
     },
   },
   offer: {

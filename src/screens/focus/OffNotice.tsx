@@ -92,6 +92,12 @@ export function OffNotice({
           icon={WifiOff}
           title={t('focus.notices.subscriptionUnconfirmed.title')}
           message={t('focus.notices.subscriptionUnconfirmed.message')}
+          actions={[
+            {
+              label: t('focus.notices.subscriptionUnconfirmed.action'),
+              onPress: () => navigation.navigate('Subscription'),
+            },
+          ]}
         />
       );
     default:

@@ -6,9 +6,9 @@ import {
 } from '../../model/entitlement/plan';
 import {readEntitlement} from '../db/queries/entitlement';
 import type {Services} from '../Services';
+import {applyTimeout} from '../timeout';
 import {processPurchase, verifyReceipt} from './receipts';
 import {refreshEntitlement} from './refreshEntitlement';
-import {applyTimeout} from './timeout';
 
 /** For store calls that show no prompt. */
 const STORE_TIMEOUT_MS = 15_000;

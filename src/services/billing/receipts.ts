@@ -6,8 +6,8 @@ import {
 } from '../../model/entitlement/verification';
 import {readEntitlement, saveEntitlement} from '../db/queries/entitlement';
 import type {Services} from '../Services';
+import {applyTimeout} from '../timeout';
 import type {PaidPurchase} from './Billing';
-import {applyTimeout} from './timeout';
 
 const FINISH_TIMEOUT_MS = 3000;
 

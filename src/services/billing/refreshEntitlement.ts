@@ -2,8 +2,8 @@ import type {BillingOutcome} from '../../model/entitlement/billingOutcome';
 import {listDueReceipts} from '../../model/entitlement/verification';
 import {readEntitlement} from '../db/queries/entitlement';
 import type {Services} from '../Services';
+import {applyTimeout} from '../timeout';
 import {savePurchase, verifyReceipt} from './receipts';
-import {applyTimeout} from './timeout';
 
 /** Null when no check was due. */
 type RefreshOutcome = BillingOutcome | null;

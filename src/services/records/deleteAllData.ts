@@ -1,15 +1,12 @@
 import {deleteAllRows} from '../db/queries/records';
+import {synchronizeSchedules} from '../scheduling/synchronizeSchedules';
 import type {Services} from '../Services';
 
-/** The records go last, so that a failure leaves the user in Settings, able to try again. */
-export async function deleteAllData({
-  database,
-  flagStore,
-  focusShield,
-  notifier,
-}: Services): Promise<void> {
-  // A failed cancellation must not prevent the deletion. The next synchronization repeats it.
-  await Promise.allSettled([focusShield.clear(), notifier.cancelAll()]);
-  await flagStore.clear();
-  await database.write(deleteAllRows);
+export async function deleteAllData(services: Services): Promise<void> {
+  // The flags go first, so that a failure leaves the user in Settings, able to try again.
+  await services.flagStore.clear();
+  await services.database.write(deleteAllRows);
+  await synchronizeSchedules(services);
+  // Synchronization leaves the reminders that are already displayed.
+  await services.notifier.cancelAll();
 }

@@ -3,11 +3,15 @@ import {synchronizeReminders} from '../notifications/synchronizeReminders';
 import {createSerialQueue} from '../serialQueue';
 import type {Services} from '../Services';
 import {loadConfiguration} from '../settings/loadConfiguration';
+import {applyTimeout} from '../timeout';
 
 export interface SynchronizationResult {
   hasFocusFailed: boolean;
   haveRemindersFailed: boolean;
 }
+
+/** A native call that never settles must not block every later synchronization. */
+const PART_TIMEOUT_MS = 60_000;
 
 const enqueueTask = createSerialQueue();
 
@@ -20,14 +24,14 @@ export function synchronizeSchedules(
 ): Promise<SynchronizationResult> {
   return enqueueTask(async () => {
     const configurationPromise = loadConfiguration(services);
-    const [focus, reminders] = await Promise.allSettled([
-      configurationPromise.then(configuration =>
-        synchronizeFocus(services, configuration),
+    const [focus, reminders] = await Promise.allSettled(
+      [synchronizeFocus, synchronizeReminders].map(async synchronizePart =>
+        applyTimeout(
+          synchronizePart(services, await configurationPromise),
+          PART_TIMEOUT_MS,
+        ),
       ),
-      configurationPromise.then(configuration =>
-        synchronizeReminders(services, configuration),
-      ),
-    ]);
+    );
     return {
       hasFocusFailed: focus.status === 'rejected',
       haveRemindersFailed: reminders.status === 'rejected',

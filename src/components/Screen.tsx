@@ -19,6 +19,8 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Pass false when `children` is a virtualized list, which scrolls and pads itself. */
   isScrollable?: boolean;
+  /** A change returns the content to its top. */
+  scrollKey?: string;
   children: ReactNode;
 }
 
@@ -29,6 +31,7 @@ export function Screen({
   pinnedHeader,
   footer,
   isScrollable = true,
+  scrollKey,
   children,
 }: ScreenProps): ReactNode {
   const {t} = useTranslation();
@@ -60,7 +63,7 @@ export function Screen({
       )}
       <KeyboardAvoidingView behavior="padding" style={styles.body}>
         {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled">
+          <ScrollView key={scrollKey} keyboardShouldPersistTaps="handled">
             <Box
               gap="md"
               paddingHorizontal="lg"

@@ -1,12 +1,15 @@
+import Lock from 'lucide-react-native/icons/lock';
 import type {ReactNode} from 'react';
 import {MIN_TOUCH_SIZE} from '../theme';
 import {Box} from './Box';
+import {Icon} from './Icon';
 import {PressableBox} from './PressableBox';
+import {Row} from './Row';
 import {Text} from './Text';
 
 interface SegmentedControlProps<Value> {
   accessibilityLabel: string;
-  options: readonly {value: Value; label: string}[];
+  options: readonly {value: Value; label: string; isLocked?: boolean}[];
   value: Value;
   onChange: (value: Value) => void;
 }
@@ -36,7 +39,8 @@ export function SegmentedControl<Value extends string | number>({
             flex={1}
             minHeight={MIN_TOUCH_SIZE}
             padding="xxs">
-            <Box
+            <Row
+              gap="xs"
               flexGrow={1}
               justifyContent="center"
               padding="xs"
@@ -50,7 +54,10 @@ export function SegmentedControl<Value extends string | number>({
                 color={isSelected ? 'text' : 'textMuted'}>
                 {option.label}
               </Text>
-            </Box>
+              {option.isLocked && (
+                <Icon icon={Lock} color="textMuted" size={12} />
+              )}
+            </Row>
           </PressableBox>
         );
       })}

@@ -42,7 +42,8 @@ export function ToggleChip({
       aria-checked={isSelected}
       onPress={() => onPress()}
       flexGrow={1}
-      flexShrink={1}>
+      flexShrink={1}
+      minWidth={MIN_TOUCH_SIZE}>
       <Animated.View
         style={[
           styles.chip,

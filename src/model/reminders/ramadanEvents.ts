@@ -1,13 +1,16 @@
 import {addMinutes} from '../calendar/duration';
-import {getIsoWeekday, listDates, type LocalDate} from '../calendar/localDate';
+import {getIsoWeekday, type LocalDate} from '../calendar/localDate';
 import {createInstant} from '../calendar/timeZone';
 import {isPremium} from '../entitlement/entitlement';
-import {findCurrentOrNextRamadan, getRamadanStart} from '../ramadan/period';
+import {FAST_REMINDER_PRAYERS} from '../ramadan/fastReminder';
+import {
+  findCurrentOrNextRamadan,
+  getRamadanStart,
+  listRamadanDates,
+} from '../ramadan/period';
 import {calculateDaySchedule} from '../schedule';
 import type {ReminderInputs} from './checkIn';
 import type {ReminderEvent} from './reminderEvent';
-
-const FAST_BOUNDARIES = {suhoor: 'fajr', iftar: 'maghrib'} as const;
 
 function listFastEvents(
   date: LocalDate,
@@ -20,7 +23,7 @@ function listFastEvents(
   const {times} = calculateDaySchedule(date, calculation);
   return reminders.map(({kind, offsetMin}) => ({
     kind,
-    firesAt: addMinutes(times[FAST_BOUNDARIES[kind]], -offsetMin),
+    firesAt: addMinutes(times[FAST_REMINDER_PRAYERS[kind]], -offsetMin),
     remainingMinutes: offsetMin,
   }));
 }
@@ -72,7 +75,7 @@ export function findRamadanEventDate(
     today,
     configuration.adjustedRamadans,
   );
-  return listDates(getRamadanStart(period), period.length).find(
+  return listRamadanDates(period).find(
     date =>
       date >= today &&
       listRamadanEvents(date, inputs).some(({firesAt}) => firesAt > instant),

@@ -1,20 +1,12 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  Box,
-  ListGroup,
-  Section,
-  StepperRow,
-  Text,
-  ToggleChip,
-} from '../../components';
+import {Box, ListGroup, Section, StepperRow, Text} from '../../components';
 import type {FocusConfigEditor} from '../../hooks/focus/useFocusConfigEditor';
 import {useFormatter} from '../../hooks/useFormatter';
 import {hasZeroLengthWindow, MAX_FOCUS_MARGIN_MINUTES} from '../../model/focus';
 import {toggleSelection} from '../../model/input/selection';
 import {PRAYERS} from '../../model/schedule';
-import {useIsNarrowLayout} from '../../theme';
-import {PRAYER_ICONS} from '../shared/prayerIcons';
+import {PrayerChips} from '../shared/PrayerChips';
 import {WeekdayPicker} from '../shared/WeekdayPicker';
 
 const MARGIN_FIELDS = ['beforeMin', 'afterMin'] as const;
@@ -26,33 +18,17 @@ export function ScheduleSections({
 }: FocusConfigEditor): ReactNode {
   const {t} = useTranslation();
   const formatter = useFormatter();
-  const isNarrow = useIsNarrowLayout();
   return (
     <>
       <Section title={t('focus.prayers.title')}>
-        <Box
-          flexDirection="row"
-          flexWrap="wrap"
-          justifyContent="space-between"
-          gap="xs">
-          {PRAYERS.map(prayer => (
-            <Box
-              key={prayer}
-              flexGrow={isNarrow ? 1 : 0}
-              minWidth={isNarrow ? '32%' : '18.5%'}>
-              <ToggleChip
-                icon={PRAYER_ICONS[prayer]}
-                label={formatter.formatPrayerName(prayer)}
-                isSelected={config.prayers.includes(prayer)}
-                onPress={() =>
-                  updateConfig({
-                    prayers: toggleSelection(PRAYERS, config.prayers, prayer),
-                  })
-                }
-              />
-            </Box>
-          ))}
-        </Box>
+        <PrayerChips
+          selectedPrayers={config.prayers}
+          onToggle={prayer =>
+            updateConfig({
+              prayers: toggleSelection(PRAYERS, config.prayers, prayer),
+            })
+          }
+        />
         {config.prayers.length === 0 && (
           <SectionWarning text={t('focus.prayers.empty')} />
         )}

@@ -69,8 +69,7 @@ export function RamadanScreen(): ReactNode {
   const {content, headerAccessory, footer} = sectionParts[section];
   return (
     <Screen
-      // Resets the scroll offset for each section.
-      key={section}
+      scrollKey={section}
       title={t('ramadan.title')}
       headerAccessory={headerAccessory}
       pinnedHeader={
@@ -79,6 +78,7 @@ export function RamadanScreen(): ReactNode {
           options={SECTIONS.map(value => ({
             value,
             label: t(`ramadan.sections.${value}`),
+            isLocked: value === 'quran' && !hasPremium,
           }))}
           value={section}
           onChange={setSection}

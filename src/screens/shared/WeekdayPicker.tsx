@@ -11,10 +11,14 @@ interface WeekdayPickerProps {
   onChange: (days: readonly number[]) => void;
 }
 
+/** Seven touch targets, inside the padding of a card in a sheet. */
+const MIN_WIDTH_FOR_ONE_ROW_POINTS = 380;
+
 export function WeekdayPicker({days, onChange}: WeekdayPickerProps): ReactNode {
   const {t} = useTranslation();
   const formatter = useFormatter();
-  const rows = useIsNarrowLayout()
+  const isNarrow = useIsNarrowLayout(MIN_WIDTH_FOR_ONE_ROW_POINTS);
+  const rows = isNarrow
     ? [ISO_WEEKDAYS.slice(0, 4), ISO_WEEKDAYS.slice(4)]
     : [ISO_WEEKDAYS];
   return (
@@ -27,7 +31,7 @@ export function WeekdayPicker({days, onChange}: WeekdayPickerProps): ReactNode {
         />
       </Box>
       {rows.map(row => (
-        <Row key={row[0]} gap="xs">
+        <Row key={row[0]} gap={isNarrow ? 'xs' : 'xxs'}>
           {row.map(day => (
             <ToggleChip
               key={day}

@@ -1,10 +1,11 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Logo, Row, Text} from '../../components';
+import {Box, Logo, Row, Text} from '../../components';
 import {useConfiguration} from '../../hooks/useConfiguration';
 import {useNow} from '../../hooks/useNow';
 import {getLocalDate} from '../../model/calendar/timeZone';
 import {getSkyState} from '../../model/sky/skyState';
+import {FocusChip} from '../focus/FocusChip';
 import {PauseBanner} from '../progress/PauseBanner';
 import {RamadanTodayCard} from '../ramadan/RamadanTodayCard';
 import {TimeZoneChangeBanner} from '../settings/TimeZoneChangeBanner';
@@ -42,12 +43,17 @@ function TodayWithoutLocation(): ReactNode {
     <SkyLayout
       sky={{phase: 'morning', arcFraction: 0.3}}
       header={
-        <Row gap="sm" paddingTop="sm">
-          <Logo size={28} />
-          <Text variant="heading" color="onSky">
-            {t('common.appName')}
-          </Text>
-        </Row>
+        <Box flexGrow={1} justifyContent="space-between">
+          <Row gap="sm" paddingTop="sm">
+            <Logo size={28} />
+            <Text variant="heading" color="onSky">
+              {t('common.appName')}
+            </Text>
+          </Row>
+          <Row>
+            <FocusChip />
+          </Row>
+        </Box>
       }>
       <NoLocationCard />
       <Shortcuts />

@@ -24,17 +24,28 @@ export function synchronizeSchedules(
 ): Promise<SynchronizationResult> {
   return enqueueTask(async () => {
     const configurationPromise = loadConfiguration(services);
-    const [focus, reminders] = await Promise.allSettled(
-      [synchronizeFocus, synchronizeReminders].map(async synchronizePart =>
-        applyTimeout(
+
+    async function tryPart(
+      synchronizePart: typeof synchronizeFocus,
+    ): Promise<boolean> {
+      try {
+        await applyTimeout(
           synchronizePart(services, await configurationPromise),
           PART_TIMEOUT_MS,
-        ),
-      ),
-    );
+        );
+        return true;
+      } catch {
+        return false;
+      }
+    }
+
+    const [isFocusCurrent, areRemindersCurrent] = await Promise.all([
+      tryPart(synchronizeFocus),
+      tryPart(synchronizeReminders),
+    ]);
     return {
-      hasFocusFailed: focus.status === 'rejected',
-      haveRemindersFailed: reminders.status === 'rejected',
+      hasFocusFailed: !isFocusCurrent,
+      haveRemindersFailed: !areRemindersCurrent,
     };
   });
 }

@@ -21,7 +21,7 @@ describe('editing an iqama', () => {
     await pressControl('Save');
 
     expect(
-      screen.getByLabelText("Jumu'ah, Fixed time, 2:00 PM"),
+      screen.getByLabelText("Jumu'ah, Fixed at 2:00 PM, 2:00 PM"),
     ).toBeOnTheScreen();
   });
 

@@ -43,7 +43,7 @@ it('shifts the preview when the zone is corrected', async () => {
   await pressControl('Winnipeg, Canada, UTC−5 · 1:33 PM', 'radio');
 
   expect(screen.getByLabelText('Dhuhr 12:15 PM')).toBeOnTheScreen();
-  expect(screen.getByText(/differs from your phone's/)).toBeOnTheScreen();
+  expect(screen.getByText(/not your phone's/)).toBeOnTheScreen();
 });
 
 describe('a move to another country', () => {

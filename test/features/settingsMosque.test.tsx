@@ -85,12 +85,12 @@ it('fits the times of another date', async () => {
 });
 
 it.each([
-  ['an empty time', '', 'Enter a time such as 8:33 PM.'],
-  ['an invalid time', '8:75', 'Enter a time such as 8:33 PM.'],
+  ['an empty time', '', 'Enter a time like 8:33.'],
+  ['an invalid time', '8:75', 'Enter a time like 8:33.'],
   [
     'a time out of order',
     '4:30',
-    'Must follow the previous prayer. Usually 8:33 PM.',
+    'Must follow the previous prayer. Usually 8:33.',
   ],
 ])('explains %s at its field', async (_name, maghrib, message) => {
   await submitTimes(START_TIMES.with(3, maghrib));

@@ -53,7 +53,7 @@ export function useMosqueTimesForm(
   function showErrors({reason, prayers}: MosqueTimesError): void {
     for (const prayer of prayers) {
       const message = formatter.t(`settings.mosque.errors.${reason}`, {
-        time: formatter.formatClockTime(expectedTimes[prayer]),
+        time: formatter.formatShortClockTime(expectedTimes[prayer]),
       });
       const shouldFocus = reason !== 'implausible' && prayer === prayers[0];
       form.setError(prayer, {message}, {shouldFocus});

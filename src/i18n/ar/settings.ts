@@ -144,6 +144,7 @@ export const settings = {
       'إذا وقع الوقت الثابت خارج وقت الصلاة، تكون الإقامة بعد الأذان بهذه المدة.',
     offsetSummary: 'بعد {{duration}} من الأذان',
     withAdhan: 'مع الأذان',
+    fixedSummary: 'ثابتة عند {{time}}',
     noIqama: 'بدون وقت إقامة',
     adhanOn: 'الأذان {{adhan}} يوم {{date}}',
     fallbackTitle: 'تنتقل إقامة {{name}} إلى {{time}} يوم {{date}}',

@@ -40,8 +40,7 @@ export const settings = {
     summary: '{{name}} · {{time}}',
     utc: 'UTC',
     utcOffset: 'UTC{{sign}}{{offset}}',
-    differsFromPhone:
-      "Times are shown in this zone, which differs from your phone's.",
+    differsFromPhone: "Times follow this zone, not your phone's.",
     search: 'City, country or UTC+3',
     noMatch: 'No time zone found',
     noMatchMessage: 'Try a large city nearby, or the name of the country.',
@@ -63,7 +62,7 @@ export const settings = {
   highLatitude: {
     title: 'Short summer nights',
     explanation:
-      'In summer, twilight here lasts much or all of the night. This rule then sets Fajr and Isha. The times shown are for {{date}}.',
+      'In summer, twilight here lasts much or all of the night. The high-latitude rule you choose then sets Fajr and Isha. Times below are for {{date}}.',
     times: 'Fajr {{fajr}} · Isha {{isha}}',
     rules: {
       methodRule: {
@@ -102,7 +101,7 @@ export const settings = {
     example: 'e.g. {{time}}',
     submit: 'Find my settings',
     errors: {
-      invalidTime: 'Enter a time such as {{time}}.',
+      invalidTime: 'Enter a time like {{time}}.',
       outOfOrder: 'Must follow the previous prayer. Usually {{time}}.',
       implausible: 'Too far from the usual start of {{time}}.',
     },
@@ -148,8 +147,9 @@ export const settings = {
       "On days when the fixed time is outside the prayer's time, iqama is this long after the adhan.",
     offsetSummary: '{{duration}} after adhan',
     withAdhan: 'With the adhan',
+    fixedSummary: 'Fixed at {{time}}',
     noIqama: 'No iqama time',
-    adhanOn: 'Adhan {{adhan}} on {{date}}',
+    adhanOn: '{{date}} · Adhan {{adhan}}',
     fallbackTitle: '{{name}} iqama moves to {{time}} on {{date}}',
     fallbackReasons: {
       beforeAdhan:

@@ -20,11 +20,18 @@ export function hasRuleChoice(settings: CalculationSettings): boolean {
 }
 
 /** The rule that `method` follows until the user chooses one. */
-export function getDefaultRuleOption(method: Method): RuleOption {
+function getDefaultRuleOption(method: Method): RuleOption {
   const {highLatitudeRule = 'seventhOfNight'} = METHOD_PARAMETERS[method];
   return (
     HIGH_LATITUDE_RULES.find(rule => rule === highLatitudeRule) ?? 'methodRule'
   );
+}
+
+export function getSelectedRuleOption({
+  method,
+  highLatitudeRule,
+}: CalculationSettings): RuleOption {
+  return highLatitudeRule ?? getDefaultRuleOption(method);
 }
 
 /** The default option comes first. */

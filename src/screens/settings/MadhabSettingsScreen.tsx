@@ -60,6 +60,7 @@ export function MadhabSettingsScreen(): ReactNode {
 function MadhabCard({madhab, calculation}: MadhabCardProps): ReactNode {
   const {t} = useTranslation();
   const formatter = useFormatter();
+  const isLargeText = useIsLargeText();
   const write = useSaveSettings();
   const {location} = calculation;
   const {times} = calculateDaySchedule(useToday(), {...calculation, madhab});
@@ -75,7 +76,7 @@ function MadhabCard({madhab, calculation}: MadhabCardProps): ReactNode {
       aria-label={formatter.formatList([name, time, suggestion])}
       aria-checked={isSelected}
       onPress={() => write.mutate({madhab})}
-      flex={useIsLargeText() ? undefined : 1}
+      flex={isLargeText ? undefined : 1}
       gap="sm"
       padding="md"
       borderRadius="card"

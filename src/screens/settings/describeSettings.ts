@@ -1,7 +1,7 @@
 import type {Formatter} from '../../i18n/formatter';
 import type {HijriDate} from '../../model/calendar/hijri';
 import type {CalculationSettings} from '../../model/schedule';
-import {getDefaultRuleOption} from '../../model/settings/methodChoice';
+import {getSelectedRuleOption} from '../../model/settings/methodChoice';
 
 export function describePrayerCount(count: number, {t}: Formatter): string {
   return count === 0 ? t('common.none') : t('settings.prayerCount', {count});
@@ -17,10 +17,10 @@ export function describeAdjustment(minutes: number, {t}: Formatter): string {
 }
 
 export function describeHighLatitudeRule(
-  {method, highLatitudeRule}: CalculationSettings,
+  calculation: CalculationSettings,
   {t}: Formatter,
 ): string {
-  const option = highLatitudeRule ?? getDefaultRuleOption(method);
+  const option = getSelectedRuleOption(calculation);
   return t(`settings.highLatitude.rules.${option}.name`);
 }
 

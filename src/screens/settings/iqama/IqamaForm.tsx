@@ -126,7 +126,7 @@ function IqamaPreview({
       }
       message={t('settings.iqama.adhanOn', {
         adhan,
-        date: formatter.formatDate(date, 'withWeekday'),
+        date: formatter.formatDate(date),
       })}
     />
   );

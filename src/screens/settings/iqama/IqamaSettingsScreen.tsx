@@ -36,7 +36,9 @@ function describeOffset(
   formatter: Formatter,
 ): string {
   if (fixedTime !== null) {
-    return formatter.t('settings.iqama.modes.fixed');
+    return formatter.t('settings.iqama.fixedSummary', {
+      time: formatter.formatClockTime(fixedTime),
+    });
   }
   return minutesAfter === 0
     ? formatter.t('settings.iqama.withAdhan')

@@ -95,7 +95,11 @@ function AnglesForm({calculation, onSaved}: AnglesFormProps): ReactNode {
   return (
     <>
       <SchedulePreview
-        calculation={{...calculation, method: 'Custom', ...validAngles}}
+        calculation={
+          validAngles
+            ? {...calculation, method: 'Custom', ...validAngles}
+            : calculation
+        }
       />
       <Row alignItems="flex-start" gap="md">
         {ANGLE_FIELDS.map(name => (

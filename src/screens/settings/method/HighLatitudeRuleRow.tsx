@@ -17,8 +17,8 @@ import {
 } from '../../../model/calendar/localDate';
 import {calculateDaySchedule} from '../../../model/schedule';
 import {
-  getDefaultRuleOption,
   getRuleChanges,
+  getSelectedRuleOption,
   listRuleOptions,
   type RuleOption,
 } from '../../../model/settings/methodChoice';
@@ -63,8 +63,7 @@ function RuleOptions({calculation, onSaved}: RuleOptionsProps): ReactNode {
   const formatter = useFormatter();
   const write = useSaveSettings();
   const {method, location} = calculation;
-  const selectedOption =
-    calculation.highLatitudeRule ?? getDefaultRuleOption(method);
+  const selectedOption = getSelectedRuleOption(calculation);
   const solstice = createLocalDate({
     year: splitLocalDate(useToday()).year,
     month: location.latitude < 0 ? 12 : 6,

@@ -43,10 +43,11 @@ export function ComparisonTable({groups}: ComparisonTableProps): ReactNode {
 
 /** With large text the name takes a line of its own. */
 function ComparisonRow({name, before, after}: Comparison): ReactNode {
+  const nameWidth = useIsLargeText() ? '100%' : '39%';
   const isChanged = before !== after;
   return (
     <Row flexWrap="wrap" paddingVertical="xs">
-      <Box width={useIsLargeText() ? '100%' : '39%'}>
+      <Box width={nameWidth}>
         {name !== '' && <Text variant="small">{name}</Text>}
       </Box>
       <Row flexGrow={1} flexBasis="60%" gap="sm">

@@ -12,6 +12,9 @@ import {DateTimeField} from '../../shared/DateTimeField';
 import {PRAYER_ICONS} from '../../shared/prayerIcons';
 import {useIsLargeText} from '../useIsLargeText';
 
+/** Wide enough for any printed timetable, and within the Umm al-Qura calendar's table. */
+const DATE_BOUNDS = {minimumDate: '1970-01-01', maximumDate: '2099-12-31'};
+
 export function MosqueTimeFields({
   form,
   date,
@@ -47,6 +50,7 @@ export function MosqueTimeFields({
         value={date}
         initialValue={date}
         onChange={changeDate}
+        {...DATE_BOUNDS}
       />
       <Row
         flexWrap="wrap"

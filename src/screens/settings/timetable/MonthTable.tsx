@@ -5,11 +5,12 @@ import {Box, Card, Divider, Text} from '../../../components';
 import {useFormatter} from '../../../hooks/useFormatter';
 import type {LocalDate} from '../../../model/calendar/localDate';
 import type {TimetableDay} from '../../../model/settings/timetable';
-import {type ColorName, useIsNarrowLayout} from '../../../theme';
+import type {ColorName} from '../../../theme';
 import {describeHijriMonth} from '../describeSettings';
 import {CellText} from './CellText';
 import {MAX_HEADER_FONT_SCALE, TableColumns} from './TableColumns';
 import {TimetableRow} from './TimetableRow';
+import {useIsStackedTable} from './useIsStackedTable';
 
 interface MonthTableProps {
   days: readonly TimetableDay[];
@@ -29,8 +30,8 @@ export function MonthTable({
   timeZone,
 }: MonthTableProps): ReactNode {
   const formatter = useFormatter();
-  // In a narrow layout each row names its Hijri month.
-  const hasMonthHeadings = !useIsNarrowLayout();
+  // In a stacked table each row names its Hijri month.
+  const hasMonthHeadings = !useIsStackedTable();
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
 
   function scrollToRow({nativeEvent}: LayoutChangeEvent): void {
@@ -82,7 +83,7 @@ export function MonthTable({
 /** Hidden from screen readers, since each row's label names its times. */
 function ColumnHeadings(): ReactNode {
   const {t} = useTranslation();
-  const hasDateColumns = !useIsNarrowLayout();
+  const hasDateColumns = !useIsStackedTable();
 
   function renderHeading(
     text: string,

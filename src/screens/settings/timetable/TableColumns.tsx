@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {Box, Row} from '../../../components';
 import type {ScheduleEvent} from '../../../model/schedule';
-import {useIsNarrowLayout} from '../../../theme';
 import {useIsLargeText} from '../useIsLargeText';
+import {useIsStackedTable} from './useIsStackedTable';
 
 interface TableColumnsProps {
   dateCell: ReactNode;
@@ -34,13 +34,13 @@ export function TableColumns({
   renderCell,
 }: TableColumnsProps): ReactNode {
   const isLargeText = useIsLargeText();
-  const isNarrow = useIsNarrowLayout();
+  const isStacked = useIsStackedTable();
   const cells = TABLE_EVENTS.map(event => (
     <Box key={event} flex={WIDE_EVENTS.includes(event) ? 1.15 : 1}>
       {renderCell(event)}
     </Box>
   ));
-  if (!isNarrow) {
+  if (!isStacked) {
     return (
       <Row>
         <Box flex={0.95}>{dateCell}</Box>

@@ -8,9 +8,10 @@ import {
   splitLocalDate,
 } from '../../../model/calendar/localDate';
 import type {TimetableDay} from '../../../model/settings/timetable';
-import {type ColorName, useIsNarrowLayout} from '../../../theme';
+import type {ColorName} from '../../../theme';
 import {CellText} from './CellText';
 import {TABLE_EVENTS, TableColumns} from './TableColumns';
+import {useIsStackedTable} from './useIsStackedTable';
 
 interface TimetableRowProps {
   day: TimetableDay;
@@ -25,7 +26,7 @@ export function TimetableRow({
 }: TimetableRowProps): ReactNode {
   const {t} = useTranslation();
   const formatter = useFormatter();
-  const isNarrow = useIsNarrowLayout();
+  const isStacked = useIsStackedTable();
   const {day} = splitLocalDate(date);
   const weekday = formatter.formatShortWeekday(getIsoWeekday(date));
   const fullHijriDate = formatter.formatHijriDate(hijriDate);
@@ -45,12 +46,12 @@ export function TimetableRow({
           estimates[event] !== null && t('today.estimate.label'),
         ]),
       ])}
-      paddingVertical={isNarrow ? 'sm' : 'xs'}
+      paddingVertical={isStacked ? 'sm' : 'xs'}
       borderRadius="tile"
       backgroundColor={isToday ? 'primary' : weekdayBackground}>
       <TableColumns
         dateCell={
-          isNarrow ? (
+          isStacked ? (
             <Text variant="small" color={getTextColor('text')}>
               {t('settings.timetable.weekdayAndDay', {weekday, day})}
             </Text>
@@ -67,7 +68,7 @@ export function TimetableRow({
         }
         hijriCell={
           <CellText variant="micro" color={getTextColor('accent')}>
-            {isNarrow ? fullHijriDate : formatter.formatNumber(hijriDate.day)}
+            {isStacked ? fullHijriDate : formatter.formatNumber(hijriDate.day)}
           </CellText>
         }
         renderCell={event => (

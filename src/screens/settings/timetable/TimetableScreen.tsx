@@ -1,8 +1,9 @@
 import {type RouteProp, useRoute} from '@react-navigation/native';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import {type ReactNode, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pill, Screen} from '../../../components';
+import {IconButton, Pill, Row, Screen} from '../../../components';
 import {useFormatter} from '../../../hooks/useFormatter';
 import {useToday} from '../../../hooks/useToday';
 import {
@@ -13,6 +14,7 @@ import {
 import {EstimateNotice} from '../../today/EstimateNotice';
 import {type CalculationProps, LocationGate} from '../LocationGate';
 import type {SettingsParamList} from '../routes';
+import {useIsLargeText} from '../useIsLargeText';
 import {MonthStepper} from './MonthStepper';
 import {MonthTable} from './MonthTable';
 
@@ -28,7 +30,6 @@ export function TimetableScreen(): ReactNode {
 function Timetable({calculation}: CalculationProps): ReactNode {
   const {t} = useTranslation();
   const {params} = useRoute<RouteProp<SettingsParamList, 'Timetable'>>();
-  const formatter = useFormatter();
   const today = useToday();
   const [monthStart, setMonthStart] = useState(getMonthStart(params.date));
   const days = useMemo(
@@ -43,15 +44,9 @@ function Timetable({calculation}: CalculationProps): ReactNode {
       isScrollable={false}
       headerAccessory={
         isCurrentMonth ? (
-          <Pill
-            icon={MapPin}
-            label={formatter.formatLocationName(calculation.location)}
-          />
+          <LocationBadge calculation={calculation} />
         ) : (
-          <Pill
-            label={t('settings.timetable.today')}
-            onPress={() => setMonthStart(getMonthStart(today))}
-          />
+          <TodayButton onPress={() => setMonthStart(getMonthStart(today))} />
         )
       }
       pinnedHeader={
@@ -66,5 +61,32 @@ function Timetable({calculation}: CalculationProps): ReactNode {
       />
       {estimatedDay && <EstimateNotice schedule={estimatedDay} />}
     </Screen>
+  );
+}
+
+/** Omitted with large text, where the title needs the whole bar. */
+function LocationBadge({calculation}: CalculationProps): ReactNode {
+  const name = useFormatter().formatLocationName(calculation.location);
+  return (
+    !useIsLargeText() && (
+      <Row maxWidth="45%">
+        <Pill icon={MapPin} label={name} />
+      </Row>
+    )
+  );
+}
+
+function TodayButton({onPress}: {onPress: () => void}): ReactNode {
+  const {t} = useTranslation();
+  const label = t('settings.timetable.today');
+  return useIsLargeText() ? (
+    <IconButton
+      icon={CalendarCheck}
+      color="primary"
+      accessibilityLabel={label}
+      onPress={onPress}
+    />
+  ) : (
+    <Pill label={label} onPress={onPress} />
   );
 }

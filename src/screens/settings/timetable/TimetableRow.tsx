@@ -73,7 +73,8 @@ export function TimetableRow({
         }
         renderCell={event => (
           <CellText
-            variant="caption"
+            // The smaller size leaves room for the estimate mark.
+            variant={estimates[event] === null ? 'caption' : 'micro'}
             color={getTextColor(event === 'sunrise' ? 'textMuted' : 'text')}>
             {formatter.formatShortTime(times[event], timeZone)}
             {estimates[event] !== null && '*'}

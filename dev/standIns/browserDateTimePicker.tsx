@@ -19,10 +19,10 @@ function BrowserPickerView({
       type={mode}
       aria-label={accessibilityLabel}
       defaultValue={value}
-      min={minimumDate}
-      max={maximumDate}
-      // A partly typed value is reported as an empty string.
-      onChange={({target}) => target.value !== '' && onChange(target.value)}
+      min={minimumDate ?? '1900-01-01'}
+      max={maximumDate ?? '2199-12-31'}
+      required
+      onChange={({target}) => target.validity.valid && onChange(target.value)}
     />
   );
 }

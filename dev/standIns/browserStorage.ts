@@ -1,4 +1,4 @@
-import type {SqlJsStatic} from 'sql.js';
+import type {Database, SqlJsStatic} from 'sql.js';
 import type {FlagStore} from '../../src/services/device/FlagStore';
 import {
   createSqlJsDriver,
@@ -8,19 +8,29 @@ import {
 const DATABASE_KEY = 'sukun.database';
 const FLAGS_KEY = 'sukun.flags';
 
-/** Keeps the database file in localStorage, one character per byte. */
-export function createPersistentSqlDriver({
-  Database,
-}: SqlJsStatic): SqlJsDriver {
-  const storedFile = localStorage.getItem(DATABASE_KEY) ?? '';
-  const sqlite = new Database(
-    Uint8Array.from(storedFile, character => character.charCodeAt(0)),
+/** The database file, one character per byte. Call it only outside a transaction. */
+export function serializeDatabase(sqlite: Database): string {
+  return Array.from(sqlite.export(), byte => String.fromCharCode(byte)).join(
+    '',
+  );
+}
+
+export function deserializeDatabase(
+  sqlJs: SqlJsStatic,
+  file: string,
+): Database {
+  return new sqlJs.Database(
+    new Uint8Array(file.length).map((_, index) => file.charCodeAt(index)),
+  );
+}
+
+export function createPersistentSqlDriver(sqlJs: SqlJsStatic): SqlJsDriver {
+  const sqlite = deserializeDatabase(
+    sqlJs,
+    localStorage.getItem(DATABASE_KEY) ?? '',
   );
   return createSqlJsDriver(sqlite, () =>
-    localStorage.setItem(
-      DATABASE_KEY,
-      Array.from(sqlite.export(), byte => String.fromCharCode(byte)).join(''),
-    ),
+    localStorage.setItem(DATABASE_KEY, serializeDatabase(sqlite)),
   );
 }
 

@@ -73,6 +73,7 @@ export async function captureScenario(
   for (const step of scenario.steps?.(i18n.getFixedT(language)) ?? []) {
     await runStep(page, step);
   }
+  await page.evaluate(() => document.fonts.ready);
   const images = [await page.screenshot()];
   if ((await scrollToEnd(page)) > MIN_SCROLL_DISTANCE_POINTS) {
     await page.waitForTimeout(SETTLE_MS / 2);

@@ -4,6 +4,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, ScrollView, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {TITLE_BAR_HEIGHT} from '../theme';
 import {Box} from './Box';
 import {IconButton} from './IconButton';
 import {Row} from './Row';
@@ -41,7 +42,11 @@ export function Screen({
   const bottomInset = <Box height={insets.bottom} />;
   return (
     <Box flex={1} backgroundColor="background" style={{paddingTop: insets.top}}>
-      <Row minHeight={56} paddingStart="sm" paddingEnd="lg" gap="xs">
+      <Row
+        minHeight={TITLE_BAR_HEIGHT}
+        paddingStart="sm"
+        paddingEnd="lg"
+        gap="xs">
         <IconButton
           icon={ChevronLeft}
           color="text"

@@ -1,6 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type {ReactNode} from 'react';
-import {MIN_TOUCH_SIZE} from '../theme';
+import {MIN_TOUCH_SIZE, useIsLargeText} from '../theme';
 import {Box} from './Box';
 import {Icon} from './Icon';
 import {PressableBox} from './PressableBox';
@@ -20,11 +20,12 @@ export function SegmentedControl<Value extends string | number>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
+  const isStacked = useIsLargeText();
   return (
     <Box
       role="radiogroup"
       aria-label={accessibilityLabel}
-      flexDirection="row"
+      flexDirection={isStacked ? 'column' : 'row'}
       borderRadius="control"
       backgroundColor="surfaceTint">
       {options.map(option => {
@@ -36,7 +37,7 @@ export function SegmentedControl<Value extends string | number>({
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            flex={1}
+            flex={isStacked ? undefined : 1}
             minHeight={MIN_TOUCH_SIZE}
             padding="xxs">
             <Row

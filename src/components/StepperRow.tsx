@@ -3,6 +3,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useIsLargeText} from '../theme';
 import {Box} from './Box';
 import {IconTile} from './IconTile';
 import {PressableBox} from './PressableBox';
@@ -33,6 +34,7 @@ export function StepperRow({
   ...content
 }: StepperRowProps): ReactNode {
   const {t} = useTranslation();
+  const isStacked = useIsLargeText();
 
   function renderButton(
     icon: LucideIcon,
@@ -50,28 +52,31 @@ export function StepperRow({
     );
   }
 
-  return (
-    <RowContent
-      {...content}
-      trailing={
-        <Row maxWidth="66%">
-          {renderButton(
-            Minus,
-            t('common.decrease', {name: content.title}),
-            Math.max(minimum, value - step),
-          )}
-          <Box minWidth={64} flexShrink={1}>
-            <Text variant="label" align="center" aria-live="polite">
-              {valueLabel}
-            </Text>
-          </Box>
-          {renderButton(
-            Plus,
-            t('common.increase', {name: content.title}),
-            Math.min(maximum, value + step),
-          )}
-        </Row>
-      }
-    />
+  const stepper = (
+    <Row justifyContent="space-between" maxWidth={isStacked ? '100%' : '66%'}>
+      {renderButton(
+        Minus,
+        t('common.decrease', {name: content.title}),
+        Math.max(minimum, value - step),
+      )}
+      <Box minWidth={64} flexShrink={1}>
+        <Text variant="label" align="center" aria-live="polite">
+          {valueLabel}
+        </Text>
+      </Box>
+      {renderButton(
+        Plus,
+        t('common.increase', {name: content.title}),
+        Math.min(maximum, value + step),
+      )}
+    </Row>
+  );
+  return isStacked ? (
+    <Box paddingBottom="sm">
+      <RowContent {...content} />
+      {stepper}
+    </Box>
+  ) : (
+    <RowContent {...content} trailing={stepper} />
   );
 }

@@ -5,6 +5,7 @@ import {AccessibilityInfo, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTopModalId} from '../stores/modalStore';
 import {hideToast, type Toast, useToastStore} from '../stores/toastStore';
+import {TITLE_BAR_HEIGHT} from '../theme';
 import {Icon} from './Icon';
 import {Row} from './Row';
 import {Text} from './Text';
@@ -36,8 +37,7 @@ function ToastMessage({toast}: {toast: Toast}): ReactNode {
   const {background, foreground} = TONE_COLORS[isError ? 'danger' : 'positive'];
   return (
     <Row
-      style={[styles.toast, {top: insets.top}]}
-      marginTop="sm"
+      style={[styles.toast, {top: insets.top + TITLE_BAR_HEIGHT}]}
       gap="md"
       padding="lg"
       borderRadius="control"

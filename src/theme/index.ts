@@ -6,6 +6,8 @@ export {
   MIN_TOUCH_SIZE,
   MOTION_DURATION_MS,
   type Theme,
+  TITLE_BAR_HEIGHT,
   useTheme,
 } from './theme';
 export {useIsNarrowLayout} from './useIsNarrowLayout';
+export {useIsLargeText} from './useIsLargeText';

@@ -3,6 +3,7 @@ import {type ColorName, DARK_COLORS, LIGHT_COLORS} from './colors';
 import {createTextVariants, type Script} from './textVariants';
 
 export const MIN_TOUCH_SIZE = 44;
+export const TITLE_BAR_HEIGHT = 56;
 export const MOTION_DURATION_MS = 200;
 
 const SPACING = {

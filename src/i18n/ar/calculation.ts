@@ -6,8 +6,15 @@ export const calculation = {
   suggestedOption: '{{name}} (مقترح)',
   suggestedFor: 'المقترح في {{name}}',
   otherMethods: 'طرق أخرى',
-  angleParameters: 'الفجر {{fajrAngle}}°، العشاء {{ishaAngle}}°',
-  intervalParameters: 'الفجر {{fajrAngle}}°، العشاء بعد {{interval}}',
+  parameters: {
+    fajrAngle: 'الفجر {{angle}}°',
+    maghribAngle: 'المغرب {{angle}}°',
+    ishaAngle: 'العشاء {{angle}}°',
+    ishaInterval: 'العشاء بعد {{interval}}',
+    ramadanInterval: 'و{{minutes}} في رمضان',
+    seasonal: 'الفجر والعشاء حسب الفصل',
+    separator: '، ',
+  },
   madhabs: {
     Shafi: {
       name: 'الشافعي',

@@ -30,7 +30,7 @@ export const about = {
     title: 'Privacy',
     headline: 'Your records stay on this phone',
     summary:
-      'Prayer times, logs, fasts and your choice of apps never leave it, and are kept out of cloud backups.',
+      'Logs, fasts, the places you have set and your choice of apps never leave it, and are kept out of cloud backups.',
     callsTitle: 'When Sukun uses the network',
     callsFootnote:
       "Sukun's server stores no search, location or receipt, and keeps them out of its logs. It sees your IP address, and uses it only to limit repeated requests.",

@@ -6,8 +6,15 @@ export const calculation = {
   suggestedOption: '{{name}} (suggested)',
   suggestedFor: 'Suggested for {{name}}',
   otherMethods: 'Other methods',
-  angleParameters: 'Fajr {{fajrAngle}}° · Isha {{ishaAngle}}°',
-  intervalParameters: 'Fajr {{fajrAngle}}° · Isha after {{interval}}',
+  parameters: {
+    fajrAngle: 'Fajr {{angle}}°',
+    maghribAngle: 'Maghrib {{angle}}°',
+    ishaAngle: 'Isha {{angle}}°',
+    ishaInterval: 'Isha after {{interval}}',
+    ramadanInterval: '{{minutes}} in Ramadan',
+    seasonal: 'Fajr and Isha vary by season',
+    separator: ' · ',
+  },
   madhabs: {
     Shafi: {
       name: 'Shafi',

@@ -18,11 +18,11 @@ import {
   MADHABS,
   suggestCalculationSettings,
 } from '../../model/schedule';
+import {useIsLargeText} from '../../theme';
 import {describeSuggestion} from '../shared/describeMethod';
 import type {CalculationProps} from './LocationGate';
 import {PreviewLayout} from './PreviewLayout';
 import {ShadowDiagram} from './ShadowDiagram';
-import {useIsLargeText} from './useIsLargeText';
 
 interface MadhabCardProps extends CalculationProps {
   madhab: Madhab;

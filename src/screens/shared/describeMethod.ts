@@ -3,18 +3,30 @@ import type {MethodParameters} from '../../model/schedule';
 
 /** For example "Fajr 18° · Isha 17°". */
 export function describeMethod(
-  {fajrAngle, isha}: MethodParameters,
+  {fajrAngle, isha, maghribAngle, hasSeasonalTwilight}: MethodParameters,
   formatter: Formatter,
 ): string {
-  return isha.kind === 'angle'
-    ? formatter.t('calculation.angleParameters', {
-        fajrAngle,
-        ishaAngle: isha.angle,
-      })
-    : formatter.t('calculation.intervalParameters', {
-        fajrAngle,
-        interval: formatter.formatMinutes(isha.minutes),
-      });
+  const {t} = formatter;
+  if (hasSeasonalTwilight) {
+    return t('calculation.parameters.seasonal');
+  }
+  const parts = [
+    t('calculation.parameters.fajrAngle', {angle: fajrAngle}),
+    maghribAngle &&
+      t('calculation.parameters.maghribAngle', {angle: maghribAngle}),
+    isha.kind === 'angle'
+      ? t('calculation.parameters.ishaAngle', {angle: isha.angle})
+      : formatter.formatList([
+          t('calculation.parameters.ishaInterval', {
+            interval: formatter.formatMinutes(isha.minutes),
+          }),
+          isha.ramadanMinutes !== undefined &&
+            t('calculation.parameters.ramadanInterval', {
+              minutes: isha.ramadanMinutes,
+            }),
+        ]),
+  ];
+  return parts.filter(Boolean).join(t('calculation.parameters.separator'));
 }
 
 export function describeSuggestion(

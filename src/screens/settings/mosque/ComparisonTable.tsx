@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Box, ListGroup, Row, Text} from '../../../components';
-import {useIsLargeText} from '../useIsLargeText';
+import {useIsLargeText} from '../../../theme';
 
 export interface Comparison {
   name: string;

@@ -7,10 +7,9 @@ import {useFormatter} from '../../../hooks/useFormatter';
 import type {LocalDate} from '../../../model/calendar/localDate';
 import {type Prayer, PRAYERS} from '../../../model/schedule';
 import {parseTimetableTime} from '../../../model/settings/parseTimetableTime';
-import {useIsNarrowLayout} from '../../../theme';
+import {useIsNarrowLayout, useIsLargeText} from '../../../theme';
 import {DateTimeField} from '../../shared/DateTimeField';
 import {PRAYER_ICONS} from '../../shared/prayerIcons';
-import {useIsLargeText} from '../useIsLargeText';
 
 /** Wide enough for any printed timetable, and within the Umm al-Qura calendar's table. */
 const DATE_BOUNDS = {minimumDate: '1970-01-01', maximumDate: '2099-12-31'};

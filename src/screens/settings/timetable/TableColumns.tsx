@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {Box, Row} from '../../../components';
 import type {ScheduleEvent} from '../../../model/schedule';
-import {useIsLargeText} from '../useIsLargeText';
+import {useIsLargeText} from '../../../theme';
 import {useIsStackedTable} from './useIsStackedTable';
 
 interface TableColumnsProps {

@@ -11,10 +11,10 @@ import {
   getMonthStart,
   listTimetableDays,
 } from '../../../model/settings/timetable';
+import {useIsLargeText} from '../../../theme';
 import {EstimateNotice} from '../../today/EstimateNotice';
 import {type CalculationProps, LocationGate} from '../LocationGate';
 import type {SettingsParamList} from '../routes';
-import {useIsLargeText} from '../useIsLargeText';
 import {MonthStepper} from './MonthStepper';
 import {MonthTable} from './MonthTable';
 

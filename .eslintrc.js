@@ -162,6 +162,12 @@ module.exports = {
             message:
               'Import from lucide-react-native/icons/<name>: Metro does not tree-shake.',
           },
+          {
+            selector:
+              "JSXOpeningElement[name.name='ScrollView']:not(:has(JSXAttribute[name.name='keyboardShouldPersistTaps']))",
+            message:
+              'Set keyboardShouldPersistTaps, or the first tap in a descendant sheet only closes the keyboard.',
+          },
         ],
       },
     },

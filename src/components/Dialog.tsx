@@ -47,7 +47,7 @@ export function Dialog({
       position="center"
       onRequestClose={onClose}>
       <Card flexShrink={1} margin="xl" padding="none" borderRadius="sheet">
-        <ScrollView bounces={false}>
+        <ScrollView keyboardShouldPersistTaps="handled" bounces={false}>
           <Box alignItems="center" gap="lg" padding="gutter">
             {icon && <IconTile icon={icon} tone={tone} size={48} />}
             <Box gap="xs" alignSelf="stretch">

@@ -14,7 +14,7 @@ export function TabScreen({title, children}: TabScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <Box flex={1} backgroundColor="background" style={{paddingTop: insets.top}}>
-      <ScrollView>
+      <ScrollView keyboardShouldPersistTaps="handled">
         <Box gap="md" paddingHorizontal="lg" paddingTop="md" paddingBottom="xl">
           <Box paddingHorizontal="xs">
             <Text role="heading" variant="title">

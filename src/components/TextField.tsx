@@ -1,6 +1,11 @@
 import type {LucideIcon} from 'lucide-react-native';
 import {type ComponentRef, type ReactNode, type Ref, useState} from 'react';
-import {StyleSheet, TextInput, type TextInputProps} from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+} from 'react-native';
 import {useTheme} from '../theme';
 import {Box} from './Box';
 import {FieldLayout} from './FieldLayout';
@@ -45,7 +50,10 @@ export function TextField({
           <TextInput
             aria-label={label}
             placeholderTextColor={colors.textMuted}
-            selectionColor={colors.primaryMuted}
+            // iOS draws the caret in this colour too, and makes the selection translucent.
+            selectionColor={
+              Platform.OS === 'ios' ? colors.primary : colors.primaryMuted
+            }
             cursorColor={colors.primary}
             keyboardAppearance={isDark ? 'dark' : 'light'}
             maxFontSizeMultiplier={2}

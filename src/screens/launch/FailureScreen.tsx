@@ -21,7 +21,9 @@ export function FailureScreen({
       flex={1}
       backgroundColor="background"
       style={{paddingTop: insets.top, paddingBottom: insets.bottom}}>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}>
         <StatusMessage
           icon={TriangleAlert}
           tone="attention"

@@ -6,6 +6,7 @@ import {Box, CheckMark, Icon, Row, Text} from '../../components';
 import {useFormatter} from '../../hooks/useFormatter';
 import type {PrayerLog} from '../../model/logging/prayerLog';
 import type {PrayerOccurrence} from '../../model/schedule';
+import {useIsNarrowLayout} from '../../theme';
 import {PRAYER_ICONS} from '../shared/prayerIcons';
 
 interface PrayerRowProps {
@@ -21,6 +22,7 @@ interface PrayerRowProps {
   onLongPress: () => void;
 }
 
+const MIN_WIDTH_FOR_COLUMNS_POINTS = 270;
 const STATUS_KEYS = {
   onTime: 'today.prayed',
   late: 'today.prayedLate',
@@ -41,6 +43,7 @@ export function PrayerRow({
 }: PrayerRowProps): ReactNode {
   const {t} = useTranslation();
   const formatter = useFormatter();
+  const isStacked = useIsNarrowLayout(MIN_WIDTH_FOR_COLUMNS_POINTS);
   const name = formatter.formatPrayerName(prayer, date);
   const time = formatter.formatTime(startsAt, timeZone);
   // A no-break space holds the line's height until the logs arrive.
@@ -80,10 +83,11 @@ export function PrayerRow({
           <Icon icon={PRAYER_ICONS[prayer]} size={22} />
           <Row
             flex={1}
-            flexWrap="wrap"
+            flexDirection={isStacked ? 'column' : 'row'}
+            alignItems={isStacked ? 'flex-start' : 'center'}
             justifyContent="space-between"
             columnGap="sm">
-            <Box>
+            <Box flexShrink={1}>
               <Text variant="label">{name}</Text>
               <Row gap="xs">
                 <Text variant="caption" color={log ? 'primary' : 'textMuted'}>
@@ -92,7 +96,7 @@ export function PrayerRow({
                 {hasNote && <Icon icon={StickyNote} size={12} />}
               </Row>
             </Box>
-            <Box alignItems="flex-end">
+            <Box alignItems={isStacked ? 'flex-start' : 'flex-end'}>
               <Text variant="strong">{isEstimated ? `${time}*` : time}</Text>
               {iqama && (
                 <Text variant="caption" color="textMuted">

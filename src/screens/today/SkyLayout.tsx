@@ -22,6 +22,7 @@ export function SkyLayout({sky, header, children}: SkyLayoutProps): ReactNode {
     <Box flex={1} backgroundColor="background">
       <LightStatusBar />
       <ScrollView
+        keyboardShouldPersistTaps="handled"
         bounces={false}
         scrollEventThrottle={32}
         onScroll={event =>

@@ -54,6 +54,15 @@ it('requests only the permissions that its features use', () => {
   ]);
 });
 
+it("removes a library's maxSdkVersion from the exact-alarm permission", () => {
+  expect(
+    findElements('uses-permission').map(({attributes}) => attributes),
+  ).toContainEqual({
+    'android:name': 'android.permission.SCHEDULE_EXACT_ALARM',
+    'tools:remove': 'android:maxSdkVersion',
+  });
+});
+
 it('exports only the launcher activity', () => {
   const exported = manifest.filter(
     ({attributes}) => attributes['android:exported'] === 'true',

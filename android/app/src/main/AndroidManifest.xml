@@ -10,7 +10,10 @@
   <!-- Reminders and Prayer Focus. -->
   <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
   <uses-permission android:name="android.permission.RECEIVE_BOOT_COMPLETED" />
-  <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" />
+  <!-- Background fetch declares maxSdkVersion 33, which the manifest merger would copy here. -->
+  <uses-permission
+    android:name="android.permission.SCHEDULE_EXACT_ALARM"
+    tools:remove="android:maxSdkVersion" />
 
   <!-- Prayer Focus. -->
   <uses-permission android:name="android.permission.FOREGROUND_SERVICE" />

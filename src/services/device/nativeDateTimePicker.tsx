@@ -4,6 +4,7 @@ import NativePicker, {
 } from '@react-native-community/datetimepicker';
 import {type ReactNode, useEffect, useEffectEvent} from 'react';
 import {Platform} from 'react-native';
+import {MS_PER_MINUTE} from '../../model/calendar/duration';
 import {
   createInstant,
   getClockTime,
@@ -59,15 +60,33 @@ function IosWheel(props: DateTimePickerProps): ReactNode {
   );
 }
 
+function createDeviceNoon(date: string): Date {
+  return new Date(`${date}T12:00:00`);
+}
+
+/** Android's calendar reads its bounds in the device's zone and ignores `timeZoneName`. */
+function getAndroidDateProps({
+  value,
+  minimumDate,
+  maximumDate,
+}: DateTimePickerProps): BaseProps {
+  return {
+    value: createDeviceNoon(value),
+    minimumDate: minimumDate ? createDeviceNoon(minimumDate) : undefined,
+    maximumDate: maximumDate ? createDeviceNoon(maximumDate) : undefined,
+  };
+}
+
 /** Opens once: the library's component would reopen the dialog on every render. */
 function AndroidDialog(props: DateTimePickerProps): ReactNode {
   const {mode} = props;
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
-      ...getBaseProps(props),
+      ...(mode === 'date' ? getAndroidDateProps(props) : getBaseProps(props)),
       mode,
       is24Hour: props.uses24HourClock,
-      onValueChange: (_event, instant) => reportValue(props, instant),
+      onValueChange: ({nativeEvent: {timestamp, utcOffset}}) =>
+        reportValue(props, new Date(timestamp + utcOffset * MS_PER_MINUTE)),
       onDismiss: props.onDismiss,
     }),
   );

@@ -1,3 +1,4 @@
+import {AppState} from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 import type {Services} from '../Services';
 import {refreshSchedules} from './refreshSchedules';
@@ -14,16 +15,31 @@ export function registerBackgroundRefresh(services: Services): void {
   BackgroundFetch.registerHeadlessTask(async ({taskId, timeout}) =>
     timeout ? BackgroundFetch.finish(taskId) : runTask(taskId),
   );
-  BackgroundFetch.configure(
-    {
-      minimumFetchInterval: MIN_FETCH_INTERVAL_MINUTES,
-      enableHeadless: true,
-      stopOnTerminate: false,
-      startOnBoot: true,
-    },
-    runTask,
-    taskId => BackgroundFetch.finish(taskId),
-  ).catch(() => {
-    // Rejects when Background App Refresh is off. Launch and foreground still refresh.
+
+  function configureTask(): void {
+    BackgroundFetch.configure(
+      {
+        minimumFetchInterval: MIN_FETCH_INTERVAL_MINUTES,
+        enableHeadless: true,
+        stopOnTerminate: false,
+        startOnBoot: true,
+      },
+      runTask,
+      taskId => BackgroundFetch.finish(taskId),
+    ).catch(() => {
+      // Rejects when Background App Refresh is off. Launch and foreground still refresh.
+    });
+  }
+
+  if (services.platform === 'ios' || AppState.currentState === 'active') {
+    configureTask();
+    return;
+  }
+  // On Android `configure` ends the running job and restarts its period, so a headless start skips it.
+  const subscription = AppState.addEventListener('change', state => {
+    if (state === 'active') {
+      subscription.remove();
+      configureTask();
+    }
   });
 }

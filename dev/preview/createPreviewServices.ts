@@ -21,7 +21,7 @@ import {
   createPersistentSqlDriver,
   persistentFlagStore,
 } from '../standIns/browserStorage';
-import {persistFocusAccess} from '../standIns/persistFocusAccess';
+import {persistPermissions} from '../standIns/persistPermissions';
 
 const DEFAULT_API_URL = import.meta.env.VITE_API_URL ?? 'http://127.0.0.1:8000';
 
@@ -61,7 +61,7 @@ export async function createPreviewServices(
     services.flagStore = persistentFlagStore;
     services.locationProvider = browserLocationProvider;
     device.preferences = getBrowserPreferences();
-    persistFocusAccess(services.fakes.focusShield);
+    persistPermissions(services.fakes);
   }
 
   const language = LANGUAGES.find(

@@ -9,14 +9,14 @@ import {snoozeCheckIn} from '../../services/notifications/snoozeCheckIn';
 import {useConfiguration} from '../useConfiguration';
 import {useDatabaseQuery} from '../useDatabaseQuery';
 import {useWrite, type Write} from '../useWrite';
-import {useCheckInCardSetting} from './useCheckInCardSetting';
+import {useReminderSetting} from './useReminderSetting';
 
 /** The check-in that Today shows. Null when there is none, and while loading. */
 export function useDueCheckIn(
   inputs: Omit<ReminderInputs, 'configuration' | 'snoozes'>,
 ): CheckInEvent | null {
   const configuration = useConfiguration();
-  const {isOn} = useCheckInCardSetting();
+  const {isOn} = useReminderSetting('checkIn');
   const snoozes = useDatabaseQuery(['checkInSnoozes'], listSnoozes);
   return isOn && snoozes
     ? findDueCheckIn({...inputs, configuration, snoozes})

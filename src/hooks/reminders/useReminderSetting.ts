@@ -4,7 +4,6 @@ import {toggleReminderPrayer} from '../../services/notifications/toggleReminderP
 import {useSaveSettings} from '../settings/useSaveSettings';
 import {useConfiguration} from '../useConfiguration';
 import {useWrite} from '../useWrite';
-import {useCheckInCardSetting} from './useCheckInCardSetting';
 import {useNotificationPermission} from './useNotificationPermission';
 
 interface ReminderSetting {
@@ -18,7 +17,6 @@ interface ReminderSetting {
 export function useReminderSetting(kind: PrayerReminderKind): ReminderSetting {
   const {settings} = useConfiguration();
   const {permission, ensurePermission} = useNotificationPermission();
-  const checkInCard = useCheckInCardSetting();
   const settingsWrite = useSaveSettings();
   const prayerWrite = useWrite((services, prayer: Prayer) =>
     toggleReminderPrayer(services, kind, prayer),
@@ -29,10 +27,6 @@ export function useReminderSetting(kind: PrayerReminderKind): ReminderSetting {
       return;
     }
     settingsWrite.mutate({[`${kind}Enabled`]: isOn});
-    if (kind === 'checkIn') {
-      // The card keeps this choice if permission is revoked later.
-      checkInCard.setIsOn(isOn);
-    }
   }
 
   return {

@@ -22,8 +22,6 @@ export const reminders = {
     yes: 'نعم',
     later: 'لاحقًا',
     snoozed: 'سيُعاد السؤال بعد {{duration}}',
-    cardTitle: 'السؤال في شاشة اليوم',
-    cardSubtitle: 'يعمل دون إشعارات',
   },
   suhoor: {
     name: 'السحور',

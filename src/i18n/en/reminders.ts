@@ -22,8 +22,6 @@ export const reminders = {
     yes: 'Yes',
     later: 'Later',
     snoozed: 'Sukun will ask again in {{duration}}',
-    cardTitle: 'Ask on the Today screen',
-    cardSubtitle: 'Works without notifications',
   },
   suhoor: {
     name: 'Suhoor',

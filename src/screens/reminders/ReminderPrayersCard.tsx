@@ -1,8 +1,6 @@
-import Smartphone from 'lucide-react-native/icons/smartphone';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Box, Card, Divider, SwitchRow} from '../../components';
-import {useCheckInCardSetting} from '../../hooks/reminders/useCheckInCardSetting';
+import {Box, Card} from '../../components';
 import {useReminderSetting} from '../../hooks/reminders/useReminderSetting';
 import {useFormatter} from '../../hooks/useFormatter';
 import {CHECK_IN_DELAY_MINUTES} from '../../model/reminders/checkIn';
@@ -20,8 +18,6 @@ export function ReminderPrayersCard({
   const {t} = useTranslation();
   const formatter = useFormatter();
   const {isOn, prayers, togglePrayer} = useReminderSetting(kind);
-  const checkInCard = useCheckInCardSetting();
-  const hasCardSwitch = kind === 'checkIn' && checkInCard.hasOwnSwitch;
   return (
     <Card padding="none" paddingVertical="xs">
       <Box paddingHorizontal="lg">
@@ -31,20 +27,8 @@ export function ReminderPrayersCard({
             duration: formatter.formatMinutes(CHECK_IN_DELAY_MINUTES),
           })}
         />
-        {hasCardSwitch && (
-          <>
-            <Divider />
-            <SwitchRow
-              icon={Smartphone}
-              title={t('reminders.checkIn.cardTitle')}
-              subtitle={t('reminders.checkIn.cardSubtitle')}
-              isOn={checkInCard.isOn}
-              onChange={checkInCard.setIsOn}
-            />
-          </>
-        )}
       </Box>
-      {(hasCardSwitch ? checkInCard.isOn : isOn) && (
+      {isOn && (
         <Box paddingHorizontal="md" paddingTop="xs" paddingBottom="sm">
           <PrayerChips
             selectedPrayers={prayers}

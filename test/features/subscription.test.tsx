@@ -180,3 +180,16 @@ describe('the subscription screen', () => {
     expect(screen.queryByText('Nothing to restore')).toBeNull();
   });
 });
+
+it("shows the expiry when the phone's zone is a bare offset", async () => {
+  await renderApp({
+    tab: 'SettingsTab',
+    async prepare(services) {
+      await seedOnboardedUser(services);
+      await seedPremium(services);
+      services.fakes.device.preferences.timeZone = 'GMT+03:00';
+    },
+  });
+
+  expect(screen.getByText('Paid until May 11, 2028')).toBeOnTheScreen();
+});

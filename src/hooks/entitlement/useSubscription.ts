@@ -9,6 +9,7 @@ import {
 import {findPlan, type Plan} from '../../model/entitlement/plan';
 import type {Services} from '../../services/Services';
 import {useConfiguration} from '../useConfiguration';
+import {useDeviceTimeZone} from '../useDeviceTimeZone';
 import {useNow} from '../useNow';
 
 export interface Subscription {
@@ -24,7 +25,8 @@ export interface Subscription {
 
 export function useSubscription(): Subscription {
   const {platform} = useServices();
-  const {entitlement, device} = useConfiguration();
+  const {entitlement} = useConfiguration();
+  const timeZone = useDeviceTimeZone();
   const now = useNow();
   const status = getSubscriptionStatus(entitlement, now);
   return {
@@ -32,7 +34,7 @@ export function useSubscription(): Subscription {
     needsVerification: status === 'unverified' || status === 'stale',
     plan: findPlan(entitlement?.productId ?? null),
     expiryDate: entitlement?.expiresAt
-      ? getLocalDate(new Date(entitlement.expiresAt), device.timeZone)
+      ? getLocalDate(new Date(entitlement.expiresAt), timeZone)
       : null,
     isExpired: entitlement !== null && hasExpired(entitlement, now),
     platform,

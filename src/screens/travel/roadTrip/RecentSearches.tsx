@@ -2,7 +2,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListGroup, ListRow, Section} from '../../../components';
-import {useConfiguration} from '../../../hooks/useConfiguration';
+import {useDeviceTimeZone} from '../../../hooks/useDeviceTimeZone';
 import {useFormatter} from '../../../hooks/useFormatter';
 import type {NamedLocation} from '../../../model/location/namedLocation';
 import type {MosqueList} from '../../../model/travel/mosques';
@@ -19,7 +19,7 @@ export function RecentSearches({
 }: RecentSearchesProps): ReactNode {
   const {t} = useTranslation();
   const formatter = useFormatter();
-  const {device} = useConfiguration();
+  const timeZone = useDeviceTimeZone();
   if (lists.length === 0) {
     return null;
   }
@@ -31,7 +31,7 @@ export function RecentSearches({
             key={index}
             icon={MapPin}
             title={formatter.formatLocationName(list.center)}
-            subtitle={formatFetchTime(list, device.timeZone, formatter)}
+            subtitle={formatFetchTime(list, timeZone, formatter)}
             onPress={() => onSelect(list.center)}
           />
         ))}

@@ -10,7 +10,7 @@ import {
   StatusMessage,
 } from '../../../components';
 import type {MosqueSearchResult} from '../../../hooks/travel/useMosqueSearch';
-import {useConfiguration} from '../../../hooks/useConfiguration';
+import {useDeviceTimeZone} from '../../../hooks/useDeviceTimeZone';
 import {useFormatter} from '../../../hooks/useFormatter';
 import {formatFetchTime} from './formatting';
 import {MosqueRows} from './MosqueRows';
@@ -28,7 +28,7 @@ export function SearchResult({
 }: SearchResultProps): ReactNode {
   const {t} = useTranslation();
   const formatter = useFormatter();
-  const {device} = useConfiguration();
+  const timeZone = useDeviceTimeZone();
   const retryAction = {label: t('common.retry'), onPress: onRetry};
 
   if (status === 'found') {
@@ -51,7 +51,7 @@ export function SearchResult({
           title={t('travel.roadTrip.offlineTitle')}
           message={t('travel.roadTrip.offlineWithCache', {
             name: formatter.formatLocationName(list.center),
-            time: formatFetchTime(list, device.timeZone, formatter),
+            time: formatFetchTime(list, timeZone, formatter),
           })}
           actions={[retryAction]}
         />

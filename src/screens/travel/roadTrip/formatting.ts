@@ -1,5 +1,5 @@
 import type {Formatter} from '../../../i18n/formatter';
-import {getLocalDate, isTimeZone} from '../../../model/calendar/timeZone';
+import {getLocalDate} from '../../../model/calendar/timeZone';
 import {
   estimateDriveMinutes,
   type MosqueList,
@@ -23,15 +23,11 @@ export function formatDriveTime(
 }
 
 export function formatFetchTime(
-  {center, fetchedAt}: MosqueList,
-  deviceTimeZone: string,
+  {fetchedAt}: MosqueList,
+  timeZone: string,
   formatter: Formatter,
 ): string {
   const instant = new Date(fetchedAt);
-  // Android can report a bare offset such as "GMT+03:00".
-  const timeZone = isTimeZone(deviceTimeZone)
-    ? deviceTimeZone
-    : center.timeZone;
   return formatter.t('travel.roadTrip.dateAndTime', {
     date: formatter.formatDate(getLocalDate(instant, timeZone)),
     time: formatter.formatTime(instant, timeZone),

@@ -43,3 +43,15 @@ it.each(['18:00', '21:10'])(
     });
   },
 );
+
+it('keeps the current check-in when the snooze of a logged prayer ends', () => {
+  expect(
+    findCheckInAt('21:10', {...snoozeAsrUntil('21:10'), logs: [ASR]}),
+  ).toMatchObject({prayer: 'maghrib', canSnooze: true});
+});
+
+it('ignores a snooze that ends before its prayer starts, as after a move west', () => {
+  expect(findCheckInAt('15:00', snoozeAsrUntil('15:00'))).toMatchObject({
+    prayer: 'dhuhr',
+  });
+});

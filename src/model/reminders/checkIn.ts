@@ -59,7 +59,7 @@ export function listCheckInEvents(
   occurrences: readonly PrayerOccurrence[],
   {calculation, snoozes}: ReminderInputs,
 ): CheckInEvent[] {
-  return [
+  const events = [
     ...occurrences.map<CheckInEvent>(occurrence => ({
       ...occurrence,
       kind: 'checkIn',
@@ -75,19 +75,23 @@ export function listCheckInEvents(
       canSnooze: false,
     })),
   ];
+  // After a move west, a snooze can end before its prayer starts and can be logged.
+  return events.filter(({startsAt, firesAt}) => startsAt <= firesAt);
 }
 
-/** The check-in that came due last, if it is open. Answering it never reveals an earlier one. */
+/** The latest open check-in among that of the last prayer to come due and the snoozes that ended since. */
 export function findDueCheckIn(inputs: ReminderInputs): CheckInEvent | null {
   const {now, calculation} = inputs;
   const occurrence = findCurrentPrayer(
     addMinutes(now, -CHECK_IN_DELAY_MINUTES),
     calculation,
   );
-  const latestEvent = listCheckInEvents([occurrence], inputs)
-    .filter(event => event.firesAt <= now)
-    .reduce((latest, event) =>
-      event.firesAt > latest.firesAt ? event : latest,
+  const dueAt = addMinutes(occurrence.startsAt, CHECK_IN_DELAY_MINUTES);
+  const [latestEvent = null] = listCheckInEvents([occurrence], inputs)
+    .filter(({firesAt}) => firesAt >= dueAt && firesAt <= now)
+    .filter(event => isCheckInOpen(event, inputs))
+    .sort(
+      (first, second) => second.firesAt.getTime() - first.firesAt.getTime(),
     );
-  return isCheckInOpen(latestEvent, inputs) ? latestEvent : null;
+  return latestEvent;
 }

@@ -161,6 +161,20 @@ describe('with a plan in place', () => {
     expect(await listDisplayedTitles()).toEqual(['Time for Asr']);
   });
 
+  it('dismisses a displayed check-in whose prayer has not started at a new location', async () => {
+    setTime('17:45:00');
+    // 14:45 in Los Angeles, about two hours before Asr.
+    await saveSettings(services, {
+      latitude: 34.05,
+      longitude: -118.24,
+      timezone: 'America/Los_Angeles',
+    });
+
+    await synchronizeSchedules(services);
+
+    expect(await listDisplayedTitles()).toEqual(['Time for Asr']);
+  });
+
   it('cancels everything when permission is revoked', async () => {
     notifier.permission = 'denied';
 

@@ -2,7 +2,10 @@ import {Formatter} from '../../i18n/formatter';
 import {MS_PER_SECOND} from '../../model/calendar/duration';
 import {addDays} from '../../model/calendar/localDate';
 import {getLocalDate} from '../../model/calendar/timeZone';
-import {getEarliestLoggableDate} from '../../model/logging/prayerLog';
+import {
+  getEarliestLoggableDate,
+  isLoggable,
+} from '../../model/logging/prayerLog';
 import {
   isCheckInOpen,
   type ReminderInputs,
@@ -12,6 +15,7 @@ import {
   type PlannedReminder,
   planReminders,
 } from '../../model/reminders/plan';
+import type {CheckIn} from '../../model/reminders/reminderEvent';
 import type {CalculationSettings} from '../../model/schedule';
 import type {Configuration} from '../../model/settings/configuration';
 import {listSnoozes} from '../db/queries/checkInSnoozes';
@@ -63,8 +67,16 @@ async function dismissClosedCheckIns(
   notifier: Notifier,
   inputs: ReminderInputs,
 ): Promise<void> {
+  // After a move west, a displayed check-in can name a prayer that has not started.
+  function isAnswerable(checkIn: CheckIn): boolean {
+    return (
+      isCheckInOpen(checkIn, inputs) &&
+      isLoggable(checkIn, inputs.now, inputs.calculation)
+    );
+  }
+
   const closedIds = (await notifier.listDisplayed())
-    .filter(({checkIn}) => checkIn !== null && !isCheckInOpen(checkIn, inputs))
+    .filter(({checkIn}) => checkIn !== null && !isAnswerable(checkIn))
     .map(({id}) => id);
   if (closedIds.length > 0) {
     await notifier.dismiss(closedIds);

@@ -23,6 +23,7 @@ const DOWNTOWN_MOSQUE = {
   latitude: 43.6555,
   longitude: -79.3857,
   distanceKm: 0.325,
+  driveMinutes: 1,
 };
 
 async function seedSubscriber(services: FakeServices): Promise<void> {

@@ -7,25 +7,32 @@ import type {Mosque, Place} from '../../src/services/api/ApiClient';
 import fakeBackendSamples from '../backend/fake_samples.json';
 import {DUBAI, LONDON, RIYADH} from './locations';
 
-/** Invented mosques around Toronto. The app ignores `straightKm` and `driveMin`. */
+/** Invented mosques around Toronto, as the server would list them for 43.65, -79.38. */
 export const TORONTO_MOSQUES: Mosque[] = (
   [
-    ['Downtown Mosque', 'مسجد وسط المدينة', 43.6555, -79.3857],
-    ['Masjid An-Nur', 'مسجد النور', 43.6601, -79.3712],
-    ['', '', 43.6395, -79.4071],
-    ['Lakeshore Islamic Cultural and Education Centre', '', 43.6798, -79.3391],
-    ['Masjid As-Salam', 'مسجد السلام', 43.6533, -79.4545],
-    ['', 'مسجد الرحمة', 43.7052, -79.3441],
-    ['East End Mosque', 'مسجد الحي الشرقي', 43.798, -79.2417],
-    ['Masjid Al-Huda', 'مسجد الهدى', 43.2557, -79.8711],
+    ['Downtown Mosque', 'مسجد وسط المدينة', 43.6555, -79.3857, 0.76, 2],
+    ['Masjid An-Nur', 'مسجد النور', 43.6601, -79.3712, 1.33, 4],
+    ['', '', 43.6395, -79.4071, 2.47, 7],
+    [
+      'Lakeshore Islamic Cultural and Education Centre',
+      '',
+      43.6798,
+      -79.3391,
+      4.67,
+      13,
+    ],
+    ['Masjid As-Salam', 'مسجد السلام', 43.6533, -79.4545, 6.01, 16],
+    ['', 'مسجد الرحمة', 43.7052, -79.3441, 6.78, 18],
+    ['East End Mosque', 'مسجد الحي الشرقي', 43.798, -79.2417, 19.86, 32],
+    ['Masjid Al-Huda', 'مسجد الهدى', 43.2557, -79.8711, 59.11, 71],
   ] as const
-).map(([name, nameAr, lat, lon]) => ({
+).map(([name, nameAr, lat, lon, straightKm, driveMin]) => ({
   name,
   nameAr,
   lat,
   lon,
-  straightKm: 0,
-  driveMin: 1,
+  straightKm,
+  driveMin,
 }));
 
 export async function searchSamplePlaces(query: string): Promise<Place[]> {

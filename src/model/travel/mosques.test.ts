@@ -1,19 +1,24 @@
 import * as fc from 'fast-check';
 import {
-  estimateDriveMinutes,
   findNearestMosques,
   roundCoordinates,
   selectCachedList,
 } from './mosques';
 
-/** One degree of latitude is 111.195 km. */
+const KM_PER_DEGREE = 111.195;
+
 function createPoint(latitude) {
   return {latitude, longitude: 0, name: String(latitude), arabicName: ''};
 }
 
+/** A mosque north of latitude 0, with its figures measured from there. */
+function createMosque([distanceKm, driveMinutes]) {
+  return {...createPoint(distanceKm / KM_PER_DEGREE), distanceKm, driveMinutes};
+}
+
 function createList(latitude) {
   const center = createPoint(latitude);
-  return {center, mosques: findNearestMosques(center, [center])};
+  return {center, mosques: [{...center, distanceKm: 0, driveMinutes: 1}]};
 }
 
 describe('roundCoordinates', () => {
@@ -60,15 +65,67 @@ describe('findNearestMosques', () => {
   });
 });
 
-describe('estimateDriveMinutes', () => {
-  // The values of server/mosques/tests/test_search.py.
+describe('driving time', () => {
   it.each([
-    [0, 1],
-    [2, 6],
-    [50, 62],
-    [111.195, 121],
-  ])('agrees with the server at %d km', (distanceKm, expected) => {
-    expect(estimateDriveMinutes(distanceKm)).toBe(expected);
+    [
+      "is the server's at the server's centre",
+      0,
+      [
+        [2, 6],
+        [50, 62],
+      ],
+      [6, 62],
+    ],
+    [
+      'is interpolated at a shorter distance',
+      0.5,
+      [
+        [1, 4],
+        [3, 8],
+      ],
+      [2, 7],
+    ],
+    ['is extrapolated beyond the farthest mosque', -0.7, [[2, 6]], [8]],
+    [
+      "ignores the pace of a mosque beside the server's centre",
+      -0.7,
+      [[0.01, 1]],
+      [2],
+    ],
+    ['is at least one minute', 0.7, [[0.7, 2]], [1]],
+  ])('%s', (_, offsetKm, rows, expected) => {
+    const mosques = findNearestMosques(
+      createPoint(offsetKm / KM_PER_DEGREE),
+      rows.map(createMosque),
+    );
+
+    expect(mosques.map(mosque => mosque.driveMinutes)).toEqual(expected);
+  });
+
+  it('never decreases down the list', async () => {
+    await fc.assert(
+      fc.asyncProperty(
+        fc.integer({min: -800, max: 800}).map(meters => meters / 1000),
+        fc.array(fc.integer({min: -5000, max: 5000}), {minLength: 2}),
+        async (offsetKm, positionsMeters) => {
+          const rows = positionsMeters.map(meters => ({
+            ...createPoint(meters / 1000 / KM_PER_DEGREE),
+            distanceKm: Math.abs(meters) / 1000,
+            driveMinutes: Math.ceil(Math.abs(meters) / 400),
+          }));
+
+          const minutes = findNearestMosques(
+            createPoint(offsetKm / KM_PER_DEGREE),
+            rows,
+          ).map(mosque => mosque.driveMinutes);
+
+          expect(minutes).toEqual(
+            [...minutes].sort((first, second) => first - second),
+          );
+        },
+      ),
+      {seed: 1},
+    );
   });
 });
 

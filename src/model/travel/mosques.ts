@@ -2,14 +2,16 @@ import type {Coordinates} from '../geo/coordinates';
 import {calculateDistanceKm} from '../geo/greatCircle';
 import type {LocationMatch, NamedLocation} from '../location/namedLocation';
 
-/** Either name is empty when unknown. */
-export interface MosqueSite extends Coordinates {
-  name: string;
-  arabicName: string;
+interface DriveEstimate {
+  /** In a straight line. */
+  distanceKm: number;
+  driveMinutes: number;
 }
 
-export interface NearbyMosque extends MosqueSite {
-  distanceKm: number;
+/** Either name is empty when unknown. */
+export interface NearbyMosque extends Coordinates, DriveEstimate {
+  name: string;
+  arabicName: string;
 }
 
 export interface MosqueList {
@@ -22,12 +24,10 @@ export interface MosqueList {
 
 const MAX_MOSQUE_COUNT = 20;
 const SHARED_DECIMAL_COUNT = 2;
-const CACHE_MATCH_RADIUS_KM = 25;
-
-const ROAD_DETOUR_FACTOR = 1.3;
-const URBAN_DISTANCE_KM = 10;
-const URBAN_SPEED_KMH = 30;
-const HIGHWAY_SPEED_KMH = 80;
+/** Extrapolated further, a city's driving times would overstate a highway drive. */
+const CACHE_MATCH_RADIUS_KM = 10;
+/** Under this distance, the server's rounding to whole minutes dominates the pace. */
+const MIN_PACE_DISTANCE_KM = 1;
 
 /** An airport is named with its code, since it can be far from the centre of its city. */
 export function getSearchCenter({
@@ -53,26 +53,47 @@ export function roundCoordinates({
   };
 }
 
-export function findNearestMosques(
-  center: Coordinates,
-  sites: readonly MosqueSite[],
-): NearbyMosque[] {
-  return sites
-    .map(site => ({...site, distanceKm: calculateDistanceKm(center, site)}))
-    .sort((first, second) => first.distanceKm - second.distanceKm)
-    .slice(0, MAX_MOSQUE_COUNT);
+function compareDistances(first: DriveEstimate, second: DriveEstimate): number {
+  return first.distanceKm - second.distanceKm;
+}
+
+/** `samples` are ordered by distance. Beyond the last one, its average pace applies. */
+function interpolateDriveMinutes(
+  distanceKm: number,
+  samples: readonly DriveEstimate[],
+): number {
+  const lower = samples
+    .filter(sample => sample.distanceKm <= distanceKm)
+    .at(-1) ?? {distanceKm: 0, driveMinutes: 0};
+  const upper = samples.find(sample => sample.distanceKm > distanceKm);
+  const minutesPerKm = upper
+    ? (upper.driveMinutes - lower.driveMinutes) /
+      (upper.distanceKm - lower.distanceKm)
+    : lower.driveMinutes / Math.max(lower.distanceKm, MIN_PACE_DISTANCE_KM);
+  const extraMinutes = (distanceKm - lower.distanceKm) * minutesPerKm;
+  return Math.max(1, Math.round(lower.driveMinutes + extraMinutes));
 }
 
 /**
- * The formula of server/mosques/driving.py. The API's `driveMin` starts at the rounded
- * centre, so it can disagree with the distance from the exact one.
+ * Measures `mosques` again from `center`. Their own figures start at another point, so each
+ * driving time is interpolated from those figures at the new distance.
  */
-export function estimateDriveMinutes(distanceKm: number): number {
-  const roadKm = distanceKm * ROAD_DETOUR_FACTOR;
-  const urbanKm = Math.min(roadKm, URBAN_DISTANCE_KM);
-  const hours =
-    urbanKm / URBAN_SPEED_KMH + (roadKm - urbanKm) / HIGHWAY_SPEED_KMH;
-  return Math.max(1, Math.ceil(hours * 60));
+export function findNearestMosques(
+  center: Coordinates,
+  mosques: readonly NearbyMosque[],
+): NearbyMosque[] {
+  const samples = [...mosques].sort(compareDistances);
+  return mosques
+    .map(mosque => ({
+      ...mosque,
+      distanceKm: calculateDistanceKm(center, mosque),
+    }))
+    .sort(compareDistances)
+    .slice(0, MAX_MOSQUE_COUNT)
+    .map(mosque => ({
+      ...mosque,
+      driveMinutes: interpolateDriveMinutes(mosque.distanceKm, samples),
+    }));
 }
 
 /**

@@ -27,6 +27,7 @@ export const cachedMosqueListSchema = z.object({
       name: z.string(),
       arabicName: z.string(),
       distanceKm: z.number().nonnegative(),
+      driveMinutes: z.number().nonnegative(),
     }),
   ),
   fetchedAt: z.iso.datetime(),

@@ -21,18 +21,20 @@ export async function searchMosques(
   }
   const {latitude, longitude} = roundCoordinates(center);
   const rows = await api.listMosques({lat: latitude, lon: longitude}, signal);
-  const sites = rows.map(row => ({
+  const mosques = rows.map(row => ({
     name: row.name.trim(),
     arabicName: row.nameAr.trim(),
     latitude: row.lat,
     longitude: row.lon,
+    distanceKm: row.straightKm,
+    driveMinutes: row.driveMin,
   }));
   const list = {
     center,
-    mosques: findNearestMosques(center, sites),
+    mosques: findNearestMosques(center, mosques),
     fetchedAt: clock.getNow().toISOString(),
   };
-  if (sites.length > 0) {
+  if (mosques.length > 0) {
     // A failed cache write, as on a full disk, must not hide the result.
     await database
       .write(connection => saveMosqueList(connection, list))

@@ -11,7 +11,7 @@ import {useMapLinks} from '../../../hooks/travel/useMapLinks';
 import {useFormatter} from '../../../hooks/useFormatter';
 import type {NearbyMosque} from '../../../model/travel/mosques';
 import {EstimateNotice} from '../EstimateNotice';
-import {formatDriveTime, formatMosqueName} from './formatting';
+import {formatMosqueName} from './formatting';
 import {MosqueMap} from './MosqueMap';
 
 export interface MosqueDetailParams {
@@ -60,7 +60,7 @@ export function MosqueDetailScreen(): ReactNode {
           icon={Car}
           label={t('travel.mosque.driveTime')}
           value={t('travel.mosque.approximateDuration', {
-            duration: formatDriveTime(mosque.distanceKm, formatter),
+            duration: formatter.formatDuration(mosque.driveMinutes),
           })}
         />
       </Box>

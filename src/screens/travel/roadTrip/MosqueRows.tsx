@@ -6,7 +6,7 @@ import {Button, ListGroup, ListRow, Section} from '../../../components';
 import {useFormatter} from '../../../hooks/useFormatter';
 import {useLinkOpener} from '../../../hooks/useLinkOpener';
 import type {NearbyMosque} from '../../../model/travel/mosques';
-import {formatDriveTime, formatMosqueName} from './formatting';
+import {formatMosqueName} from './formatting';
 
 interface MosqueRowsProps {
   mosques: readonly NearbyMosque[];
@@ -32,7 +32,7 @@ export function MosqueRows({mosques}: MosqueRowsProps): ReactNode {
               title={formatMosqueName(mosque, formatter)}
               subtitle={t('travel.roadTrip.rowSummary', {
                 distance: formatter.formatDistance(mosque.distanceKm),
-                duration: formatDriveTime(mosque.distanceKm, formatter),
+                duration: formatter.formatDuration(mosque.driveMinutes),
               })}
               onPress={() => navigation.navigate('MosqueDetail', {mosque})}
             />

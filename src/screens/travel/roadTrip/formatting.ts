@@ -1,25 +1,14 @@
 import type {Formatter} from '../../../i18n/formatter';
 import {getLocalDate} from '../../../model/calendar/timeZone';
-import {
-  estimateDriveMinutes,
-  type MosqueList,
-  type MosqueSite,
-} from '../../../model/travel/mosques';
+import type {MosqueList, NearbyMosque} from '../../../model/travel/mosques';
 
 export function formatMosqueName(
-  {name, arabicName}: MosqueSite,
+  {name, arabicName}: NearbyMosque,
   formatter: Formatter,
 ): string {
   const knownName =
     formatter.language === 'ar' ? arabicName || name : name || arabicName;
   return knownName || formatter.t('travel.mosque.genericName');
-}
-
-export function formatDriveTime(
-  distanceKm: number,
-  formatter: Formatter,
-): string {
-  return formatter.formatDuration(estimateDriveMinutes(distanceKm));
 }
 
 export function formatFetchTime(

@@ -36,6 +36,21 @@ it.each([
   },
 );
 
+it.each([
+  ['a 30° deflection that returns', true, 100, [10, 25, 40, 25, 10]],
+  ['the same across north, anticlockwise', true, 100, [10, 355, 340, 355, 10]],
+  ['a 25° deflection that returns', false, 100, [10, 25, 35, 25, 10]],
+  ['a deflection that takes 1.2 s', false, 300, [10, 25, 40, 25, 10]],
+  ['a turn that overshoots by 15°', false, 100, [0, 20, 40, 60, 75, 60]],
+])('evaluates %s as %s', (_name, expected, intervalMs, headings) => {
+  const readings = headings.map((heading, index) => [
+    index * intervalMs,
+    heading,
+  ]);
+
+  expect(listIsNeeded(...readings).includes(true)).toBe(expected);
+});
+
 it('is not needed during a smooth turn of 180° in one second', () => {
   const readings = Array.from({length: 21}, (_, index) => [
     index * 50,

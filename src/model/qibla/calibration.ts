@@ -15,37 +15,70 @@ export interface TimedReading extends CompassReading {
   timestampMs: number;
 }
 
+interface HeadingSample {
+  timestampMs: number;
+  /** Continuous across north: 359° is followed by 361°. */
+  unwrappedDegrees: number;
+}
+
 export interface Calibration {
   isNeeded: boolean;
-  lastReading: TimedReading;
+  /** The samples of the last `JUMP_INTERVAL_MS`, oldest first. */
+  samples: HeadingSample[];
   lastUnreliableAtMs: number;
 }
 
-/** Compares consecutive readings only, so that a user's smooth turn is not a jump. */
-function isJump(previous: TimedReading, reading: TimedReading): boolean {
-  const differenceDegrees = getAngleDifference(
-    previous.magneticHeadingDegrees,
-    reading.magneticHeadingDegrees,
-  );
-  return (
-    reading.timestampMs - previous.timestampMs <= JUMP_INTERVAL_MS &&
-    Math.abs(differenceDegrees) > MAX_JUMP_DEGREES
+/** True when `values` rise by more than `MAX_JUMP_DEGREES`, then fall by as much to `lastValue`. */
+function hasPeak(values: readonly number[], lastValue: number): boolean {
+  let minimum = Infinity;
+  return values.some(value => {
+    minimum = Math.min(minimum, value);
+    return value - Math.max(minimum, lastValue) > MAX_JUMP_DEGREES;
+  });
+}
+
+/** Sensor fusion spreads interference over several readings, as a deflection that returns. */
+function hasOscillation(
+  samples: readonly HeadingSample[],
+  unwrappedDegrees: number,
+): boolean {
+  return [1, -1].some(sign =>
+    hasPeak(
+      samples.map(sample => sign * sample.unwrappedDegrees),
+      sign * unwrappedDegrees,
+    ),
   );
 }
 
-/** `previous` is undefined for the first reading. */
+/**
+ * A jump is one step, or an oscillation, of more than `MAX_JUMP_DEGREES` within
+ * `JUMP_INTERVAL_MS`. A gradual change in one direction is the user turning, as the
+ * screen asks. `previous` is undefined for the first reading.
+ */
 export function updateCalibration(
   previous: Calibration | undefined,
-  reading: TimedReading,
+  {timestampMs, magneticHeadingDegrees, isAccuracyLow}: TimedReading,
 ): Calibration {
+  const samples = (previous?.samples ?? []).filter(
+    sample => timestampMs - sample.timestampMs <= JUMP_INTERVAL_MS,
+  );
+  const previousDegrees =
+    samples[samples.length - 1]?.unwrappedDegrees ?? magneticHeadingDegrees;
+  const stepDegrees = getAngleDifference(
+    previousDegrees,
+    magneticHeadingDegrees,
+  );
+  const unwrappedDegrees = previousDegrees + stepDegrees;
   const isUnreliable =
-    reading.isAccuracyLow || isJump(previous?.lastReading ?? reading, reading);
+    isAccuracyLow ||
+    Math.abs(stepDegrees) > MAX_JUMP_DEGREES ||
+    hasOscillation(samples, unwrappedDegrees);
   const lastUnreliableAtMs = isUnreliable
-    ? reading.timestampMs
+    ? timestampMs
     : (previous?.lastUnreliableAtMs ?? -Infinity);
   return {
-    isNeeded: reading.timestampMs - lastUnreliableAtMs < RECOVERY_DELAY_MS,
-    lastReading: reading,
+    isNeeded: timestampMs - lastUnreliableAtMs < RECOVERY_DELAY_MS,
+    samples: [...samples, {timestampMs, unwrappedDegrees}],
     lastUnreliableAtMs,
   };
 }

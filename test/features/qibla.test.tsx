@@ -101,7 +101,8 @@ it('runs the sensor only in the foreground', async () => {
 it.each([
   ['qibla-no-reading', 'Finding north'],
   ['qibla-unavailable', 'Compass unavailable'],
-  ['qibla-at-kaaba', 'You are at the Kaaba'],
+  ['qibla-makkah-centre', 'Where in Makkah are you?'],
+  ['qibla-makkah-district', 'Where in Makkah are you?'],
   ['qibla-no-location', 'Set your location to find the Qibla'],
 ])('shows no marker in %s, and says "%s"', async (name, expected) => {
   await renderApp(QIBLA_SCENARIOS[name]);

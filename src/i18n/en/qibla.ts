@@ -29,13 +29,27 @@ export const qibla = {
       "This phone can't sense direction. On a handheld compass, the Qibla is at {{angle}}.",
     reference: 'Clockwise from true north',
   },
-  nearKaaba:
-    'This close to the Kaaba, the direction depends on your exact location.',
-  atKaaba: {
-    title: 'You are at the Kaaba',
+  locate: 'Use my current position',
+  locateAgain: 'Update my position',
+  fromSaved:
+    'From your saved location. This near Makkah, the direction changes across town.',
+  fromDevice:
+    'From your current position. This near the Kaaba, it needs precise location to be on.',
+  inMakkah: {
+    title: 'Where in Makkah are you?',
     message:
-      'Your location is too close for a compass, so face the Kaaba itself. If you are elsewhere in Makkah, set your exact location.',
-    action: 'Update location',
+      'Here the Qibla changes from street to street, so it needs your exact position.',
+    useSaved: 'Use my saved location',
+  },
+  atKaaba: {
+    title: 'Your phone places you at the Kaaba',
+    message:
+      'That is too close for a compass, so face the Kaaba itself. If you are elsewhere, turn on precise location and try again.',
+  },
+  fixFailure: {
+    denied: 'Allow it in your phone settings, with precise location on.',
+    unavailable: 'Turn on location services and try again.',
+    timeout: 'Try again near a window.',
   },
   cardinals: {n: 'N', e: 'E', s: 'S', w: 'W'},
   points: {

@@ -7,8 +7,9 @@ import {
 it.each([
   ['the Kaaba', 'atKaaba', 21.4225, 39.8262],
   ["the city list's Makkah", 'atKaaba', 21.4266, 39.8256],
-  ['Mina', 'near', 21.4133, 39.8933],
-  ['Jeddah', 'far', 21.5433, 39.1728],
+  ['Mina', 'inMakkah', 21.4133, 39.8933],
+  ['Jeddah', 'near', 21.5433, 39.1728],
+  ['Madinah', 'far', 24.4686, 39.6142],
 ])('classifies %s as %s', (_name, expected, latitude, longitude) => {
   expect(
     calculateQiblaTarget({latitude, longitude}, new Date('2027-05-12'))

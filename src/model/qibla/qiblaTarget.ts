@@ -7,11 +7,13 @@ const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
 
 /** Covers the Sacred Mosque, and the coordinates that a city search returns for Makkah. */
 const AT_KAABA_RADIUS_KM = 0.5;
-/** Within it, a position error of 2.5 km can change the bearing by more than 5°. */
-const NEAR_KAABA_RADIUS_KM = 25;
+/** Covers the city, where moving between districts can reverse the bearing. */
+const MAKKAH_RADIUS_KM = 25;
+/** Within it, standing 15 km from a city's centre can change the bearing by more than 5°. */
+const NEAR_KAABA_RADIUS_KM = 150;
 
 type CompassPoint = (typeof COMPASS_POINTS)[number];
-type Proximity = 'atKaaba' | 'near' | 'far';
+type Proximity = 'atKaaba' | 'inMakkah' | 'near' | 'far';
 
 export interface QiblaTarget {
   /** Clockwise from true north. */
@@ -24,6 +26,9 @@ export interface QiblaTarget {
 function getProximity(distanceKm: number): Proximity {
   if (distanceKm < AT_KAABA_RADIUS_KM) {
     return 'atKaaba';
+  }
+  if (distanceKm < MAKKAH_RADIUS_KM) {
+    return 'inMakkah';
   }
   return distanceKm < NEAR_KAABA_RADIUS_KM ? 'near' : 'far';
 }

@@ -1,27 +1,27 @@
 import {useNavigation} from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
-import type {ReactNode} from 'react';
+import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Box, Footnote, Pill, Screen, StatusMessage} from '../../components';
+import {Box, Pill, Screen} from '../../components';
 import {useCompassAvailability} from '../../hooks/qibla/useCompassAvailability';
+import {useQiblaOrigin} from '../../hooks/qibla/useQiblaOrigin';
 import {useQiblaTarget} from '../../hooks/qibla/useQiblaTarget';
 import {useConfiguration} from '../../hooks/useConfiguration';
 import {useFormatter} from '../../hooks/useFormatter';
-import type {Coordinates} from '../../model/geo/coordinates';
+import type {NamedLocation} from '../../model/location/namedLocation';
 import {NoLocationCard} from '../shared/NoLocationCard';
 import {CompassUnavailable} from './CompassUnavailable';
 import {LiveCompass} from './LiveCompass';
-
-interface QiblaContentProps {
-  position: Coordinates;
-  onChangeLocation: () => void;
-}
+import {
+  AtKaabaCard,
+  FixFailureBanner,
+  OriginNotice,
+  type OriginProps,
+  PositionRequestCard,
+} from './OriginPrompts';
 
 export function QiblaScreen(): ReactNode {
   const {t} = useTranslation();
-  const navigation = useNavigation();
-  const formatter = useFormatter();
   const location = useConfiguration().calculation?.location;
   if (location === undefined) {
     return (
@@ -30,12 +30,25 @@ export function QiblaScreen(): ReactNode {
       </Screen>
     );
   }
+  // The key discards a device fix when the saved location changes.
+  return (
+    <QiblaWithLocation
+      key={`${location.latitude},${location.longitude}`}
+      savedLocation={location}
+    />
+  );
+}
 
-  function openLocationSettings(): void {
-    navigation.navigate('LocationSettings');
-  }
-
-  const name = formatter.formatLocationName(location);
+function QiblaWithLocation({
+  savedLocation,
+}: {
+  savedLocation: NamedLocation;
+}): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const formatter = useFormatter();
+  const origin = useQiblaOrigin(savedLocation);
+  const name = formatter.formatLocationName(origin.location);
   return (
     <Screen
       title={t('qibla.title')}
@@ -45,38 +58,40 @@ export function QiblaScreen(): ReactNode {
             icon={MapPin}
             label={name}
             accessibilityLabel={t('today.changeLocation', {name})}
-            onPress={openLocationSettings}
+            onPress={() => navigation.navigate('LocationSettings')}
           />
         </Box>
       }>
-      <QiblaContent
-        position={location}
-        onChangeLocation={openLocationSettings}
-      />
+      <FixFailureBanner origin={origin} />
+      <QiblaContent origin={origin} />
     </Screen>
   );
 }
 
-function QiblaContent({
-  position,
-  onChangeLocation,
-}: QiblaContentProps): ReactNode {
-  const {t} = useTranslation();
-  const target = useQiblaTarget(position);
+function QiblaContent({origin}: OriginProps): ReactNode {
+  const target = useQiblaTarget(origin.location);
   const isCompassAvailable = useCompassAvailability();
-  if (target.proximity === 'atKaaba') {
+  const [isSavedLocationConfirmed, setIsSavedLocationConfirmed] =
+    useState(false);
+  const {proximity} = target;
+
+  if (proximity === 'atKaaba') {
+    // A saved location this close is usually Makkah's city centre, not the user's position.
+    return origin.isDeviceFix ? (
+      <AtKaabaCard origin={origin} />
+    ) : (
+      <PositionRequestCard origin={origin} />
+    );
+  }
+  if (
+    proximity === 'inMakkah' &&
+    !origin.isDeviceFix &&
+    !isSavedLocationConfirmed
+  ) {
     return (
-      <StatusMessage
-        icon={MapPinCheck}
-        title={t('qibla.atKaaba.title')}
-        message={t('qibla.atKaaba.message')}
-        actions={[
-          {
-            label: t('qibla.atKaaba.action'),
-            variant: 'secondary',
-            onPress: onChangeLocation,
-          },
-        ]}
+      <PositionRequestCard
+        origin={origin}
+        onConfirmSavedLocation={() => setIsSavedLocationConfirmed(true)}
       />
     );
   }
@@ -84,7 +99,7 @@ function QiblaContent({
     <>
       {isCompassAvailable === true && <LiveCompass target={target} />}
       {isCompassAvailable === false && <CompassUnavailable target={target} />}
-      {target.proximity === 'near' && <Footnote text={t('qibla.nearKaaba')} />}
+      {proximity !== 'far' && <OriginNotice origin={origin} />}
     </>
   );
 }

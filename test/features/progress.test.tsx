@@ -112,14 +112,18 @@ it('shows a free user one locked card instead of the insights', async () => {
   expect(screen.queryByText(/steadiest/)).toBeNull();
 });
 
-it('shows the streak of a user who has logs and no location', async () => {
-  await renderApp({
-    tab: 'ProgressTab',
-    prepare: async services => {
-      await saveSettings(services, {onboarded: true});
-      await seedLogs(services, createLogs(['ooooo', '.....']));
-    },
-  });
+it.each(['America/Toronto', 'GMT+03:00'])(
+  'shows the streak with no location, on a phone whose zone is %s',
+  async timeZone => {
+    await renderApp({
+      tab: 'ProgressTab',
+      prepare: async services => {
+        services.fakes.device.preferences.timeZone = timeZone;
+        await saveSettings(services, {onboarded: true});
+        await seedLogs(services, createLogs(['ooooo', '.....']));
+      },
+    });
 
-  expect(screen.getByLabelText('Current streak, 1 day')).toBeOnTheScreen();
-});
+    expect(screen.getByLabelText('Current streak, 1 day')).toBeOnTheScreen();
+  },
+);

@@ -148,9 +148,12 @@ describe('on the evening of day 29', () => {
     expect(screen.queryByText('Is tomorrow Eid?')).toBeNull();
   });
 
-  it('asks about today once midnight has passed', async () => {
-    await renderApp({...EID_QUESTION, now: '2027-03-09T04:30:00-05:00'});
+  it.each(['04:30', '09:00'])(
+    'asks about today at %s if still unanswered',
+    async time => {
+      await renderApp({...EID_QUESTION, now: `2027-03-09T${time}:00-05:00`});
 
-    expect(screen.getByText('Is today Eid?')).toBeOnTheScreen();
-  });
+      expect(screen.getByText('Is today Eid?')).toBeOnTheScreen();
+    },
+  );
 });

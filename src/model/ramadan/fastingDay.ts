@@ -49,7 +49,7 @@ export function findFastingDay(
   return dayNumber === null ? null : {...schedule, dayNumber};
 }
 
-/** Day 30 of `period`, from the Maghrib before it until its Fajr. Null at any other time. */
+/** Day 30 of `period`, from the Maghrib before it until its own. Null at any other time. */
 export function findPossibleEidDate(
   now: Date,
   period: RamadanPeriod,
@@ -59,12 +59,12 @@ export function findPossibleEidDate(
   if (thirtiethDate === undefined) {
     return null;
   }
-  const {maghrib} = calculateDaySchedule(
-    addDays(thirtiethDate, -1),
-    settings,
-  ).times;
-  const {fajr} = calculateDaySchedule(thirtiethDate, settings).times;
-  return maghrib <= now && now < fajr ? thirtiethDate : null;
+  const getMaghrib = (date: LocalDate): Date =>
+    calculateDaySchedule(date, settings).times.maghrib;
+  return getMaghrib(addDays(thirtiethDate, -1)) <= now &&
+    now < getMaghrib(thirtiethDate)
+    ? thirtiethDate
+    : null;
 }
 
 /** The first reminder of `period` after `now`, or null when the last one has passed. */

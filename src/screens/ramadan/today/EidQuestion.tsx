@@ -17,7 +17,7 @@ interface EidQuestionProps extends TodayProps {
   period: RamadanPeriod;
 }
 
-/** Asks on the night after day 29 whether the month has ended, and saves its length. */
+/** Asks from the evening of day 29 whether the month has ended, and saves its length. */
 export function EidQuestion({
   period,
   calculation,

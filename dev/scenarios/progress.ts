@@ -115,6 +115,12 @@ export const PROGRESS_SCENARIOS = {
   },
   'progress-pause-off': {prepare: seedOnboardedUser, routes: PAUSE_ROUTES},
   'progress-pause-on': {...PAUSED, routes: PAUSE_ROUTES},
+  'progress-pause-tomorrow': {
+    ...createProgressScenario({days: repeatDay('ooooo', 3)}),
+    now: '2027-05-12T23:00:00-04:00',
+    routes: PAUSE_ROUTES,
+    steps: t => [{action: 'press', name: t('progress.pause.startTomorrow')}],
+  },
   'progress-pause-edit': {
     ...createProgressScenario(TYPICAL_HISTORY),
     routes: PAUSE_ROUTES,

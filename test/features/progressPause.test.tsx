@@ -52,6 +52,39 @@ it.each([
   },
 );
 
+describe('a pause started after all five prayers are logged', () => {
+  let services;
+
+  beforeEach(async () => {
+    services = await renderApp({
+      ...createProgressScenario({days: ['ooooo', 'ooooo', 'ooooo']}),
+      now: '2027-05-12T23:00:00-04:00',
+    });
+    await pressControl('Pause tracking');
+    await pressControl('Pause from tomorrow');
+  });
+
+  it('keeps the complete day in the streak', async () => {
+    await pressControl('Back');
+    await resumeApp('2027-05-16T12:00:00-04:00');
+
+    expect(screen.getByLabelText('Current streak, 3 days')).toBeOnTheScreen();
+  });
+
+  it('shows on Today before it starts', async () => {
+    await pressControl('Back');
+    await pressControl('Today', 'tab');
+
+    expect(screen.getByText('Tracking pauses tomorrow')).toBeOnTheScreen();
+  });
+
+  it('can be cancelled before it starts', async () => {
+    await pressControl('Keep tracking');
+
+    expect(await readPauseDates(services)).toEqual([]);
+  });
+});
+
 it('leaves no pause when tracking resumes on its first day', async () => {
   const services = await renderPauseScreen({
     startDate: '2027-05-12',

@@ -4,13 +4,8 @@ import {
   removePause,
   resumeTracking,
   savePause,
-  startPause,
 } from '../../services/progress/pauseTracking';
 import {useWrite, type Write} from '../useWrite';
-
-export function useStartPause(): Write<LocalDate> {
-  return useWrite(startPause);
-}
 
 export function useSavePause(): Write<PauseRequest> {
   return useWrite(savePause);

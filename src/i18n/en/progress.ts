@@ -72,6 +72,10 @@ export const progress = {
     intro:
       'Paused days keep your streak as it is and stay out of your charts. They have no check-ins and no Prayer Focus.',
     start: 'Pause from today',
+    startTomorrow: 'Pause from tomorrow',
+    startsTomorrow: 'Tracking pauses tomorrow',
+    todayCounts: 'Today still counts towards your streak.',
+    keepTracking: 'Keep tracking',
     addEarlier: 'Add earlier days',
     active: 'Tracking is paused',
     status: 'Paused',

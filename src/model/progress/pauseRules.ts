@@ -1,25 +1,28 @@
 import {addDays, countDaysBetween, type LocalDate} from '../calendar/localDate';
+import type {PrayerKey} from '../logging/prayerLog';
 import {PRAYERS} from '../schedule';
 import {isDatePaused, type TrackingPause} from './trackingPause';
 
 export type PauseDates = Omit<TrackingPause, 'id'>;
 
-export function findActivePause(
+/** The pause that covers `today`, or else the next one. `pauses` are in date order. */
+export function findCurrentOrNextPause(
   pauses: readonly TrackingPause[],
   today: LocalDate,
 ): TrackingPause | undefined {
-  return pauses.find(pause => isDatePaused(today, [pause]));
+  return pauses.find(({endDate}) => endDate === null || endDate >= today);
 }
 
-/** Between midnight and Fajr, `trackingDate` is yesterday. A new pause covers it unless it is complete. */
+/**
+ * The first incomplete date from `trackingDate` on, so that starting a pause never lowers
+ * the streak. Between midnight and Fajr, `trackingDate` is yesterday.
+ */
 export function getPauseStartDate(
-  today: LocalDate,
   trackingDate: LocalDate,
-  trackingDateLogCount: number,
+  logs: readonly PrayerKey[],
 ): LocalDate {
-  return trackingDate < today && trackingDateLogCount < PRAYERS.length
-    ? trackingDate
-    : today;
+  const logCount = logs.filter(({date}) => date === trackingDate).length;
+  return logCount < PRAYERS.length ? trackingDate : addDays(trackingDate, 1);
 }
 
 /** An open pause is counted up to and including `today`. */
@@ -27,7 +30,7 @@ export function countPausedDays(
   {startDate, endDate}: PauseDates,
   today: LocalDate,
 ): number {
-  return Math.max(0, countDaysBetween(startDate, endDate ?? today) + 1);
+  return countDaysBetween(startDate, endDate ?? today) + 1;
 }
 
 /** `date` is either end of the pause that starts on `startDate`. */

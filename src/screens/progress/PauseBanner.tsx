@@ -4,15 +4,17 @@ import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Box, Button, Card, Dialog, Icon, Text} from '../../components';
 import {useConfiguration} from '../../hooks/useConfiguration';
-import {findActivePause} from '../../model/progress/pauseRules';
+import {findCurrentOrNextPause} from '../../model/progress/pauseRules';
 import type {TodayProps} from '../shared/todayProps';
-import {useResumeActions} from './useResumeActions';
+import {describePause} from './describePause';
+import {useResumePrompt} from './useResumePrompt';
 
 export function PauseBanner({today}: TodayProps): ReactNode {
   const {t} = useTranslation();
-  const pause = findActivePause(useConfiguration().trackingPauses, today);
+  const {trackingPauses} = useConfiguration();
+  const pause = findCurrentOrNextPause(trackingPauses, today);
   const [isDialogVisible, setIsDialogVisible] = useState(false);
-  const resumeActions = useResumeActions(pause, today, closeDialog);
+  const resumePrompt = useResumePrompt(pause, today, closeDialog);
 
   function closeDialog(): void {
     setIsDialogVisible(false);
@@ -30,9 +32,7 @@ export function PauseBanner({today}: TodayProps): ReactNode {
           <Icon icon={CirclePause} color="textMuted" size={18} />
           <Box flex={1} paddingVertical="xs">
             <Text variant="small" color="textMuted">
-              {pause.endDate === today
-                ? t('progress.pause.resumesTomorrow')
-                : t('progress.pause.active')}
+              {describePause(pause, today, t)}
             </Text>
           </Box>
           <Button
@@ -47,8 +47,7 @@ export function PauseBanner({today}: TodayProps): ReactNode {
         isVisible={isDialogVisible}
         icon={CirclePlay}
         title={t('progress.pause.resumeTitle')}
-        message={t('progress.pause.resumeMessage')}
-        actions={resumeActions}
+        {...resumePrompt}
         onClose={closeDialog}
       />
     </>

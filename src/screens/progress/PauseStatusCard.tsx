@@ -2,11 +2,13 @@ import CirclePause from 'lucide-react-native/icons/circle-pause';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StatusMessage} from '../../components';
-import {useStartPause} from '../../hooks/progress/usePauseWrites';
+import {usePauseStartDate} from '../../hooks/progress/usePauseStartDate';
+import {useSavePause} from '../../hooks/progress/usePauseWrites';
 import {useConfiguration} from '../../hooks/useConfiguration';
 import type {LocalDate} from '../../model/calendar/localDate';
-import {findActivePause} from '../../model/progress/pauseRules';
-import {useResumeActions} from './useResumeActions';
+import {findCurrentOrNextPause} from '../../model/progress/pauseRules';
+import {describePause} from './describePause';
+import {useResumePrompt} from './useResumePrompt';
 
 interface PauseStatusCardProps {
   today: LocalDate;
@@ -14,23 +16,23 @@ interface PauseStatusCardProps {
 
 export function PauseStatusCard({today}: PauseStatusCardProps): ReactNode {
   const {t} = useTranslation();
-  const pause = findActivePause(useConfiguration().trackingPauses, today);
-  const resumeActions = useResumeActions(pause, today);
-  const {mutate: startPause} = useStartPause();
+  const {trackingPauses} = useConfiguration();
+  const pause = findCurrentOrNextPause(trackingPauses, today);
+  const resumePrompt = useResumePrompt(pause, today);
+  const startDate = usePauseStartDate(today);
+  const {mutate: savePause} = useSavePause();
   if (pause) {
     return (
       <StatusMessage
         icon={CirclePause}
         tone="attention"
-        title={
-          pause.endDate === today
-            ? t('progress.pause.resumesTomorrow')
-            : t('progress.pause.active')
-        }
-        message={t('progress.pause.resumeMessage')}
-        actions={resumeActions}
+        title={describePause(pause, today, t)}
+        {...resumePrompt}
       />
     );
+  }
+  if (startDate === undefined) {
+    return null;
   }
   return (
     <StatusMessage
@@ -39,8 +41,11 @@ export function PauseStatusCard({today}: PauseStatusCardProps): ReactNode {
       message={t('progress.pause.intro')}
       actions={[
         {
-          label: t('progress.pause.start'),
-          onPress: () => startPause(today),
+          label:
+            startDate > today
+              ? t('progress.pause.startTomorrow')
+              : t('progress.pause.start'),
+          onPress: () => savePause({startDate, endDate: null}),
         },
       ]}
     />

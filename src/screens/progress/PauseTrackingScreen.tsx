@@ -13,7 +13,9 @@ import {PauseStatusCard} from './PauseStatusCard';
 export function PauseTrackingScreen(): ReactNode {
   const {t} = useTranslation();
   const today = useToday();
-  const {trackingPauses} = useConfiguration();
+  const startedPauses = useConfiguration()
+    .trackingPauses.filter(({startDate}) => startDate <= today)
+    .reverse();
   // Null hides the sheet, and an undefined `pause` adds a new one.
   const [editor, setEditor] = useState<{pause?: TrackingPause} | null>(null);
 
@@ -30,7 +32,7 @@ export function PauseTrackingScreen(): ReactNode {
         icon={CalendarPlus}
         onPress={() => setEditor({})}
       />
-      {trackingPauses.length > 0 && (
+      {startedPauses.length > 0 && (
         <Box paddingHorizontal="xs">
           <Text role="heading" variant="small" color="textMuted">
             {t('progress.pause.history')}
@@ -42,7 +44,7 @@ export function PauseTrackingScreen(): ReactNode {
   return (
     <Screen title={t('progress.pause.title')} isScrollable={false}>
       <FlatList
-        data={[...trackingPauses].reverse()}
+        data={startedPauses}
         contentContainerStyle={styles.list}
         ListHeaderComponent={header}
         renderItem={({item: pause}) => (

@@ -1,19 +1,15 @@
 import type {LocalDate} from '../../model/calendar/localDate';
 import {
-  getPauseStartDate,
   type PauseDates,
   truncatePauses,
   upsertPause,
 } from '../../model/progress/pauseRules';
 import type {TrackingPause} from '../../model/progress/trackingPause';
-import {findCurrentPrayer} from '../../model/schedule';
-import {listPrayerLogs} from '../db/queries/prayerLogs';
 import {
   listTrackingPauses,
   replaceTrackingPauses,
 } from '../db/queries/trackingPauses';
 import type {Services} from '../Services';
-import {loadConfiguration} from '../settings/loadConfiguration';
 
 export interface PauseRequest extends PauseDates {
   /** Omitted for a new pause. */
@@ -39,23 +35,6 @@ export function savePause(
   return updatePauses(services, pauses =>
     upsertPause(pauses, {id, startDate, endDate}),
   );
-}
-
-export async function startPause(
-  services: Services,
-  today: LocalDate,
-): Promise<void> {
-  const {calculation} = await loadConfiguration(services);
-  const trackingDate = calculation
-    ? findCurrentPrayer(services.clock.getNow(), calculation).date
-    : today;
-  const logs = await services.database.read(connection =>
-    listPrayerLogs(connection, trackingDate, trackingDate),
-  );
-  await savePause(services, {
-    startDate: getPauseStartDate(today, trackingDate, logs.length),
-    endDate: null,
-  });
 }
 
 export function removePause(services: Services, id: string): Promise<void> {

@@ -56,7 +56,10 @@ function listPrayerThresholds(
       (sin(altitude) - sin(atLatitude) * sin(declination)) /
         (cos(atLatitude) * cos(declination)),
     );
-  const sunset = solveHourAngle(HORIZON);
+  const sunset = Math.max(
+    solveHourAngle(HORIZON),
+    solveHourAngle(HORIZON, latitude) || 0,
+  );
   const solveTwilight = (altitude: number): number =>
     solveHourAngle(altitude, latitude) > sunset
       ? solveHourAngle(altitude, latitude)

@@ -31,6 +31,8 @@ export interface DaySchedule {
   estimates: Record<ScheduleEvent, EstimateReason | null>;
 }
 
+const ROUND_UP_MINUTES = 0.5;
+
 function mapEvents<Value>(
   getValue: (event: ScheduleEvent) => Value,
 ): Record<ScheduleEvent, Value> {
@@ -50,6 +52,17 @@ function findSolarEpochDay(date: LocalDate, location: GeoLocation): EpochDay {
     convertDateToEpochDay(date) -
     Math.round(zoneOffsetDays - location.longitude / 360)
   );
+}
+
+function getOffsetMinutes(
+  settings: CalculationSettings,
+): Record<ScheduleEvent, number> {
+  const {offsetMinutes, publisherCountryCode} = getMethodParameters(settings);
+  const {countryCode = publisherCountryCode} = settings.location;
+  return publisherCountryCode === undefined ||
+    publisherCountryCode === countryCode?.toUpperCase()
+    ? offsetMinutes
+    : {...offsetMinutes, maghrib: ROUND_UP_MINUTES};
 }
 
 /** Keeps the times a minute apart and between the solar midnights, which orders consecutive days too. */
@@ -84,7 +97,7 @@ export function calculateDaySchedule(
 
   const epochDay = findSolarEpochDay(date, settings.location);
   const events = calculateEventTimes(date, epochDay, settings);
-  const {offsetMinutes} = getMethodParameters(settings);
+  const offsetMinutes = getOffsetMinutes(settings);
   const adjustments: Partial<Record<ScheduleEvent, number>> =
     settings.adjustments ?? {};
   const minutes = enforceOrder(

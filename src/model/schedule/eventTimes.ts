@@ -19,6 +19,7 @@ import {
 } from './solarDay';
 import {
   findCrossing,
+  HORIZON_ALTITUDE,
   RISING,
   SETTING,
   type SunDirection,
@@ -67,6 +68,20 @@ function resolveMaghrib(
   };
 }
 
+/** Next to the midnight sun the sun still sets briefly, and a fast must span that whole day. */
+function includeLocalDaylight(day: SolarDay, localPath: SunPath): SolarDay {
+  const sunrise = findCrossing(localPath, HORIZON_ALTITUDE, RISING);
+  const sunset = findCrossing(localPath, HORIZON_ALTITUDE, SETTING);
+  return {
+    ...day,
+    sunrise: Math.min(
+      day.sunrise,
+      sunrise.isReached ? sunrise.minutes : Infinity,
+    ),
+    sunset: Math.max(day.sunset, sunset.isReached ? sunset.minutes : -Infinity),
+  };
+}
+
 /** The times of one solar day after the high-latitude rules, before offsets and rounding. */
 export function calculateEventTimes(
   date: LocalDate,
@@ -86,10 +101,11 @@ export function calculateEventTimes(
   };
   const path = {...localPath, latitude: findNearestLatitude(localPath)};
   const isPolar = path.latitude !== localPath.latitude;
-  const day = calculateSolarDay(path, {
+  const solarDay = calculateSolarDay(path, {
     fajr: method.fajrAngle,
     isha: method.isha.kind === 'angle' ? method.isha.angle : undefined,
   });
+  const day = isPolar ? includeLocalDaylight(solarDay, localPath) : solarDay;
 
   function markPolar(time: EventTime): EventTime {
     return isPolar ? {...time, estimateReason: 'nearestLatitude'} : time;

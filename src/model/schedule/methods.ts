@@ -66,6 +66,8 @@ export interface MethodParameters {
   hasSeasonalTwilight?: boolean;
   /** The publisher uses the sun's declination at 00:00 UTC for the whole day. */
   hasFixedDeclination?: boolean;
+  /** The publisher's rounding can put Maghrib before sunset, so other countries round it up. */
+  publisherCountryCode?: string;
 }
 
 type OffsetRow = [
@@ -79,6 +81,7 @@ type OffsetRow = [
 
 /** Without a table to follow, rounding must not put Dhuhr before noon or Maghrib before sunset. */
 const DEFAULT_OFFSETS: OffsetRow = [0, 0, 1, 0, 0.5, 0];
+const ZERO_OFFSETS: OffsetRow = [0, 0, 0, 0, 0, 0];
 const DIYANET_OFFSETS: OffsetRow = [0, -7, 5, 4, 7, 0];
 
 function defineMethod(
@@ -110,13 +113,13 @@ export const DEFAULT_CUSTOM_ANGLES = {fajrAngle: 18, ishaAngle: 17} as const;
 export const METHOD_PARAMETERS: Record<Method, MethodParameters> = {
   MWL: defineMethod(18, 17),
   ISNA: defineMethod(15, 15),
-  Egypt: defineMethod(19.5, 17.5, [0, 0, 0, 0, 0, 0]),
+  Egypt: defineMethod(19.5, 17.5, ZERO_OFFSETS, {publisherCountryCode: 'EG'}),
   Makkah: defineMethod(
     18.5,
     {kind: 'interval', minutes: 90, ramadanMinutes: 120},
     [0.5, -0.5, 0.5, 0.5, 0.5, 0.5],
   ),
-  Karachi: defineMethod(18, 18, [0, 0, 0, 0, 0, 0]),
+  Karachi: defineMethod(18, 18, ZERO_OFFSETS, {publisherCountryCode: 'PK'}),
   Tehran: defineMethod(17.7, 14, [0, 0, 0.5, 0, 0, 0], {maghribAngle: 4.5}),
   Custom: defineMethod(
     DEFAULT_CUSTOM_ANGLES.fajrAngle,
@@ -142,7 +145,7 @@ export const METHOD_PARAMETERS: Record<Method, MethodParameters> = {
   Kazakhstan: defineMethod(15, 15, [0, -4, 4, 4, 4, 0], {
     highLatitudeRule: 'twilightAngle',
   }),
-  Kuwait: defineMethod(18, 17.5, [0, 0, 0, 0, 0, 0]),
+  Kuwait: defineMethod(18, 17.5, ZERO_OFFSETS, {publisherCountryCode: 'KW'}),
   Kyrgyzstan: defineMethod(18, 16, [-0.5, 0, 1, 1.5, 7, 0]),
   Libya: defineMethod(18.5, 18.5, [1, 0, 3, 0, 4, -1]),
   London: defineMethod(18, 18, [-1, -3, 5, 0.5, 3, 4.5], MOONSIGHTING_OPTIONS),

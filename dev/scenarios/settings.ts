@@ -144,6 +144,10 @@ export const SETTINGS_SCENARIOS = {
     '20:35',
     '10:34 pm',
   ]),
+  'settings-mosque-fixed-isha': {
+    ...createMosqueScenario(['603', '1233', '320', '544', '704']),
+    now: '2027-02-12T10:00:00-05:00',
+  },
   'settings-mosque-invalid': createMosqueScenario(['420', '1:75', '514']),
   'settings-mosque-iqama': createMosqueScenario([
     '500',

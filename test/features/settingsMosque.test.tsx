@@ -67,6 +67,18 @@ it('replaces the angles, the rule and the adjustments on confirmation', async ()
   });
 });
 
+it('saves a fixed Isha interval when the user confirms one', async () => {
+  await pickDateTime(/^Timetable date/, '2027-02-12');
+  await submitTimes(['603', '1233', '320', '544', '704']);
+
+  await pressControl(/^Isha is always 80 min/, 'switch');
+  await pressControl('Use these settings');
+
+  expect((await loadConfiguration(services)).settings.method).toBe(
+    'ISNAFixedIsha',
+  );
+});
+
 it('closes after confirmation', async () => {
   await submitTimes(START_TIMES);
 

@@ -6,8 +6,9 @@ import type {LocalDate} from '../../model/calendar/localDate';
 import {getClockTime} from '../../model/calendar/timeZone';
 import {
   type CalculationSettings,
-  fitCalculationSettings,
+  fitMosqueTimes,
   mapPrayers,
+  type MosqueFit,
   MosqueTimesError,
   type Prayer,
 } from '../../model/schedule';
@@ -26,7 +27,8 @@ export interface MosqueTimesForm {
   /** The times of the current settings on `date`. */
   expectedTimes: Record<Prayer, ClockTime>;
   /** The fitted settings that await confirmation, or null. */
-  fit: CalculationSettings | null;
+  fit: MosqueFit | null;
+  setFit: (fit: MosqueFit) => void;
   /** Whether the last submission had valid times that no setting explains. */
   isImplausible: boolean;
   /** Sets `fit`, or an error on each rejected field. */
@@ -42,7 +44,7 @@ export function useMosqueTimesForm(
   const form = useForm<MosqueTimesValues>({
     defaultValues: {date: useToday(), ...mapPrayers(() => '')},
   });
-  const [fit, setFit] = useState<CalculationSettings | null>(null);
+  const [fit, setFit] = useState<MosqueFit | null>(null);
   const [isImplausible, setIsImplausible] = useState(false);
   const date = useWatch({control: form.control, name: 'date'});
   const {times} = useDaySchedule(date, calculation);
@@ -68,7 +70,7 @@ export function useMosqueTimesForm(
       prayer => parseTimetableTime(values[prayer], expectedTimes[prayer]) ?? '',
     );
     try {
-      setFit(fitCalculationSettings(date, mosqueTimes, calculation));
+      setFit(fitMosqueTimes(date, mosqueTimes, calculation));
     } catch (error) {
       if (!(error instanceof MosqueTimesError)) {
         throw error;
@@ -87,6 +89,7 @@ export function useMosqueTimesForm(
     date,
     expectedTimes,
     fit,
+    setFit,
     isImplausible,
     submitForm: form.handleSubmit(fitValues),
     dismissResult,

@@ -110,6 +110,8 @@ export const settings = {
       "They may be iqama (jama'ah) times. Look for the start or adhan column, and check the date and that the mosque is near {{name}}.",
     checkTimes: 'Check the times',
     resultTitle: 'We found a match',
+    fixedIsha: 'Isha is always {{duration}} after Maghrib',
+    fixedIshaHint: 'Check another month of the timetable.',
     before: 'Before',
     after: 'After',
     comparison: '{{name}}, before {{before}}, after {{after}}',

@@ -7,6 +7,7 @@ import {getClockTime} from '../calendar/timeZone';
 import {
   calculateDaySchedule,
   fitCalculationSettings,
+  fitMosqueTimes,
   mapPrayers,
   MosqueTimesError,
   PRAYERS,
@@ -86,6 +87,31 @@ it('recognises an Isha fixed at 80 minutes after Maghrib', () => {
     fitCalculationSettings('2027-06-21', mosqueTimes, TORONTO_SETTINGS),
   );
   expect(countMinutesBetween(times.maghrib, times.isha)).toBe(80);
+});
+
+it('offers both Isha rules when 15° and 80 minutes nearly coincide', () => {
+  const mosqueTimes = {
+    fajr: '06:03',
+    dhuhr: '12:33',
+    asr: '15:20',
+    maghrib: '17:44',
+    isha: '19:04',
+  };
+
+  expect(
+    fitMosqueTimes('2027-02-12', mosqueTimes, TORONTO_SETTINGS)
+      .ishaAlternatives,
+  ).toMatchObject({
+    intervalMinutes: 80,
+    interval: {method: 'ISNAFixedIsha'},
+    angle: {method: 'ISNA'},
+  });
+});
+
+it('offers no fixed interval for an Isha 86 minutes after Maghrib', () => {
+  expect(
+    fitMosqueTimes(DATE, TORONTO_TIMES, TORONTO_SETTINGS).ishaAlternatives,
+  ).toBeNull();
 });
 
 it('accepts an Isha after midnight', () => {

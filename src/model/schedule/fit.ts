@@ -1,4 +1,5 @@
 import type {ClockTime} from '../calendar/clockTime';
+import {countMinutesBetween} from '../calendar/duration';
 import type {LocalDate} from '../calendar/localDate';
 import {calculateDaySchedule} from './daySchedule';
 import {
@@ -23,6 +24,18 @@ const MAX_MARGIN_MINUTES = 12;
 const MIN_MAGHRIB_MARGIN_MINUTES = -5;
 /** Mosques that fix Isha after Maghrib choose a multiple of this. */
 const ISHA_INTERVAL_STEP_MINUTES = 5;
+/** In log-odds: an alternative is offered when it is over a twentieth as probable as the best fit. */
+const MAX_ALTERNATIVE_COST = 3;
+
+export interface MosqueFit {
+  settings: CalculationSettings;
+  /** Set when the day's Isha suits both an angle and a fixed interval. `settings` is one of the two. */
+  ishaAlternatives: {
+    intervalMinutes: number;
+    interval: CalculationSettings;
+    angle: CalculationSettings;
+  } | null;
+}
 
 interface Fit {
   settings: CalculationSettings;
@@ -99,32 +112,66 @@ function selectBetterFit(first: Fit, second: Fit): Fit {
   return order <= 0 ? first : second;
 }
 
+function hasIshaInterval({settings}: Fit): boolean {
+  return getMethodParameters(settings).isha.kind === 'interval';
+}
+
 /**
- * The most probable settings that give `mosqueTimes` on `date`. The result replaces `settings`
+ * The most probable settings that give `mosqueTimes` on `date`. Each result replaces `settings`
  * as a whole: it omits the angles and the high-latitude rule when it does not use them.
  *
  * @throws MosqueTimesError naming the prayers that are invalid, out of order or implausible.
  */
+export function fitMosqueTimes(
+  date: LocalDate,
+  mosqueTimes: Record<Prayer, ClockTime>,
+  settings: CalculationSettings,
+): MosqueFit {
+  const suggestion = suggestCalculationSettings(settings.location);
+  const reference = calculateDaySchedule(date, suggestion);
+  const times = resolveMosqueTimes(
+    mosqueTimes,
+    reference,
+    settings.location.timeZone,
+  );
+  const target = {date, times};
+  const fits = listFitCandidates(target, settings, suggestion).map(candidate =>
+    evaluateCandidate(target, candidate),
+  );
+  const bestFit = fits.reduce(selectBetterFit);
+  if (bestFit.implausiblePrayers.length > 0) {
+    throw new MosqueTimesError('implausible', bestFit.implausiblePrayers);
+  }
+
+  const probableFits = fits.filter(
+    ({implausiblePrayers, cost}) =>
+      implausiblePrayers.length === 0 &&
+      cost < bestFit.cost + MAX_ALTERNATIVE_COST,
+  );
+  const intervalFits = probableFits.filter(hasIshaInterval);
+  const angleFits = probableFits.filter(fit => !hasIshaInterval(fit));
+  const intervalMinutes = countMinutesBetween(times.maghrib, times.isha);
+  const isAmbiguous =
+    intervalMinutes % ISHA_INTERVAL_STEP_MINUTES === 0 &&
+    intervalFits.length > 0 &&
+    angleFits.length > 0;
+  return {
+    settings: bestFit.settings,
+    ishaAlternatives: isAmbiguous
+      ? {
+          intervalMinutes,
+          interval: intervalFits.reduce(selectBetterFit).settings,
+          angle: angleFits.reduce(selectBetterFit).settings,
+        }
+      : null,
+  };
+}
+
+/** The `settings` of `fitMosqueTimes`. */
 export function fitCalculationSettings(
   date: LocalDate,
   mosqueTimes: Record<Prayer, ClockTime>,
   settings: CalculationSettings,
 ): CalculationSettings {
-  const suggestion = suggestCalculationSettings(settings.location);
-  const reference = calculateDaySchedule(date, suggestion);
-  const target = {
-    date,
-    times: resolveMosqueTimes(
-      mosqueTimes,
-      reference,
-      settings.location.timeZone,
-    ),
-  };
-  const fit = listFitCandidates(target, settings, suggestion)
-    .map(candidate => evaluateCandidate(target, candidate))
-    .reduce(selectBetterFit);
-  if (fit.implausiblePrayers.length > 0) {
-    throw new MosqueTimesError('implausible', fit.implausiblePrayers);
-  }
-  return fit.settings;
+  return fitMosqueTimes(date, mosqueTimes, settings).settings;
 }

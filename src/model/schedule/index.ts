@@ -1,6 +1,6 @@
 export type {Coordinates, GeoLocation} from '../geo/coordinates';
 export {calculateDaySchedule, type DaySchedule} from './daySchedule';
-export {fitCalculationSettings} from './fit';
+export {fitCalculationSettings, fitMosqueTimes, type MosqueFit} from './fit';
 export {isHighLatitudeRuleRelevant, type EstimateReason} from './highLatitude';
 export {
   calculateIqama,

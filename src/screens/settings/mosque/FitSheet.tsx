@@ -9,6 +9,7 @@ import {
   calculateDaySchedule,
   type CalculationSettings,
   getMethodParameters,
+  type MosqueFit,
   PRAYERS,
 } from '../../../model/schedule';
 import {listAdjustedPrayers} from '../../../model/settings/adjustments';
@@ -18,13 +19,15 @@ import {
   describePrayerCount,
 } from '../describeSettings';
 import {type Comparison, ComparisonTable} from './ComparisonTable';
+import {IshaIntervalSwitch} from './IshaIntervalSwitch';
 
 interface FitSheetProps {
   date: LocalDate;
   current: CalculationSettings;
   /** Null hides the sheet. */
-  fit: CalculationSettings | null;
-  onApply: (fit: CalculationSettings) => void;
+  fit: MosqueFit | null;
+  onChange: (fit: MosqueFit) => void;
+  onApply: (settings: CalculationSettings) => void;
   onClose: () => void;
 }
 
@@ -79,6 +82,7 @@ export function FitSheet({
   date,
   current,
   fit,
+  onChange,
   onApply,
   onClose,
 }: FitSheetProps): ReactNode {
@@ -93,13 +97,14 @@ export function FitSheet({
       onClose={onClose}>
       {fit !== null && (
         <>
+          <IshaIntervalSwitch fit={fit} onChange={onChange} />
           <ComparisonTable
-            groups={compareSettings(date, current, fit, formatter)}
+            groups={compareSettings(date, current, fit.settings, formatter)}
           />
           <Box gap="sm">
             <Button
               label={t('settings.mosque.apply')}
-              onPress={() => onApply(fit)}
+              onPress={() => onApply(fit.settings)}
             />
             <Footnote text={t('settings.mosque.replaces')} />
           </Box>

@@ -75,6 +75,7 @@ function MatchMosqueForm({calculation}: CalculationProps): ReactNode {
         date={mosqueForm.date}
         current={calculation}
         fit={isApplied ? null : mosqueForm.fit}
+        onChange={mosqueForm.setFit}
         onApply={applyFit}
         onClose={mosqueForm.dismissResult}
       />

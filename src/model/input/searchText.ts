@@ -26,3 +26,7 @@ export function normalizeSearchText(text: string): string {
     .replace(/[\s.,،/_()-]+/g, ' ')
     .trim();
 }
+
+export function hasArabicLetter(text: string): boolean {
+  return /[\u0621-\u064a]/.test(text);
+}

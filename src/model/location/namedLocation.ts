@@ -1,3 +1,4 @@
+import {hasArabicLetter} from '../input/searchText';
 import type {GeoLocation} from '../schedule';
 
 export interface LocationNames {
@@ -13,4 +14,23 @@ export interface LocationMatch {
   /** Empty when unknown. */
   region: string;
   airport: {code: string; name: string} | null;
+}
+
+/** Clears each region that has no Arabic name, unless it separates namesakes in one country. */
+export function omitLatinRegions(
+  matches: readonly LocationMatch[],
+): LocationMatch[] {
+  return matches.map(match => {
+    const {location, region} = match;
+    const hasNamesake = matches.some(
+      other =>
+        other.region !== region &&
+        other.location.countryCode === location.countryCode &&
+        (other.location.arabicName ?? other.location.name) ===
+          (location.arabicName ?? location.name),
+    );
+    return hasNamesake || hasArabicLetter(region)
+      ? match
+      : {...match, region: ''};
+  });
 }

@@ -48,3 +48,22 @@ it('gives an Arabic result its name in both scripts', async () => {
     arabicName: 'تورونتو',
   });
 });
+
+it('keeps the matched Arabic name of a city that is bundled without one', async () => {
+  const place = {
+    name: 'ديربورن',
+    city: 'ديربورن',
+    kind: 'city',
+    country: 'US',
+    lat: 42.3223,
+    lon: -83.1763,
+    tz: 'America/Detroit',
+  };
+
+  const {matches} = await searchLocations(
+    {api: {searchPlaces: async () => [place]}},
+    'ديربورن',
+  );
+
+  expect(matches[0].location.arabicName).toBe('ديربورن');
+});

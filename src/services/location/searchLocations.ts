@@ -1,6 +1,7 @@
 import countryNames from '../../assets/data/countries.json';
 import {isTimeZone} from '../../model/calendar/timeZone';
 import {findTimeZone} from '../../model/geo/region';
+import {hasArabicLetter} from '../../model/input/searchText';
 import {type City, findCityAt} from '../../model/location/city';
 import {
   createCitySearch,
@@ -15,8 +16,6 @@ export interface LocationSearchResult {
   matches: LocationMatch[];
   problem: 'noMatch' | 'unreachable' | 'tooLong' | null;
 }
-
-const ARABIC_LETTER = /[\u0621-\u064a]/;
 
 let searchCities: ReturnType<typeof createCitySearch> | undefined;
 
@@ -36,7 +35,7 @@ function searchBundledCities(
 function convertPlace(place: Place, cities: readonly City[]): LocationMatch {
   const coordinates = {latitude: place.lat, longitude: place.lon};
   const city = findCityAt(cities, coordinates, place.city)?.location;
-  const isArabic = ARABIC_LETTER.test(place.city);
+  const isArabic = hasArabicLetter(place.city);
   return {
     location: {
       ...coordinates,
@@ -44,7 +43,7 @@ function convertPlace(place: Place, cities: readonly City[]): LocationMatch {
       timeZone: isTimeZone(place.tz) ? place.tz : findTimeZone(coordinates),
       countryCode: place.country,
       name: isArabic ? (city?.name ?? place.city) : place.city,
-      arabicName: city?.arabicName ?? null,
+      arabicName: city?.arabicName ?? (isArabic ? place.city : null),
     },
     region: place.region,
     airport:

@@ -14,7 +14,10 @@ import {
 import {useLocationSearch} from '../../../hooks/location/useLocationSearch';
 import {useFormatter} from '../../../hooks/useFormatter';
 import {MAX_QUERY_LENGTH} from '../../../model/location/citySearch';
-import type {LocationMatch} from '../../../model/location/namedLocation';
+import {
+  type LocationMatch,
+  omitLatinRegions,
+} from '../../../model/location/namedLocation';
 
 interface LocationSearchProps {
   label: string;
@@ -33,6 +36,8 @@ export function LocationSearch({
   const {t} = useTranslation();
   const [text, setText] = useState('');
   const {matches, problem, isSearching} = useLocationSearch(text);
+  const {language} = useFormatter();
+  const listedMatches = language === 'ar' ? omitLatinRegions(matches) : matches;
 
   function changeText(nextText: string): void {
     setText(nextText);
@@ -68,7 +73,7 @@ export function LocationSearch({
       {isSearching && matches.length === 0 && <SkeletonList rowCount={3} />}
       {matches.length > 0 && (
         <ListGroup>
-          {matches.map((match, index) => (
+          {listedMatches.map((match, index) => (
             <MatchRow
               key={index}
               match={match}

@@ -8,7 +8,8 @@ import {
 } from '../../src/model/settings/settings';
 import {saveEntitlement} from '../../src/services/db/queries/entitlement';
 import {saveIqamaOffset} from '../../src/services/db/queries/iqamaOffsets';
-import {insertPrayerLogs} from '../../src/services/db/queries/prayerLogs';
+import {insertRows} from '../../src/services/db/queries/insertRows';
+import {prayerLogs} from '../../src/services/db/schema';
 import {saveSettings} from '../../src/services/settings/saveSettings';
 import type {FakeServices} from '../../test/fakes/createFakeServices';
 import {TORONTO} from './locations';
@@ -51,8 +52,9 @@ export function seedLogs(
   logs: readonly (PrayerKey & Partial<LogDetails>)[],
 ): Promise<void> {
   return database.write(connection =>
-    insertPrayerLogs(
+    insertRows(
       connection,
+      prayerLogs,
       logs.map(log => ({
         id: createUuid(),
         status: 'prayed',

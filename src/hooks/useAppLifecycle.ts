@@ -5,6 +5,7 @@ import {useServices} from '../contexts/ServicesContext';
 import {refreshSchedules} from '../services/scheduling/refreshSchedules';
 import {useSynchronizationStore} from '../stores/synchronizationStore';
 import {DATABASE_QUERY_KEY, DEVICE_QUERY_KEY} from './queryClient';
+import {isConfigurationQuery} from './useConfiguration';
 
 /** Keeps queries and schedules current: after each write, at launch and on foreground. */
 export function useAppLifecycle(): void {
@@ -20,8 +21,11 @@ export function useAppLifecycle(): void {
       useSynchronizationStore.setState(await refreshSchedules(services));
     }
 
-    const removeWriteListener = services.database.addWriteListener(() =>
-      invalidateQueries(DATABASE_QUERY_KEY),
+    const removeWriteListener = services.database.addWriteListener(scope =>
+      queryClient.invalidateQueries({
+        queryKey: [DATABASE_QUERY_KEY],
+        predicate: query => scope === 'all' || !isConfigurationQuery(query),
+      }),
     );
     const subscription = AppState.addEventListener('change', state => {
       if (state === 'active') {

@@ -1,4 +1,9 @@
-import {useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {
+  matchQuery,
+  type Query,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import {use} from 'react';
 import {ConfigurationContext} from '../contexts/ConfigurationContext';
 import {useServices} from '../contexts/ServicesContext';
@@ -6,7 +11,11 @@ import type {Configuration} from '../model/settings/configuration';
 import {loadConfiguration} from '../services/settings/loadConfiguration';
 import {DATABASE_QUERY_KEY} from './queryClient';
 
-export const CONFIGURATION_QUERY_KEY = [DATABASE_QUERY_KEY, 'configuration'];
+const CONFIGURATION_QUERY_KEY = [DATABASE_QUERY_KEY, 'configuration'];
+
+export function isConfigurationQuery(query: Query): boolean {
+  return matchQuery({queryKey: CONFIGURATION_QUERY_KEY}, query);
+}
 
 /** For the app root, which provides the result to `useConfiguration`. */
 export function useConfigurationQuery(): UseQueryResult<Configuration> {

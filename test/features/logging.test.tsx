@@ -165,3 +165,16 @@ it('stores an ASCII Gregorian date in the Arabic interface', async () => {
 
   expect(await readLogs(services)).toMatchObject([{date: '2027-05-12'}]);
 });
+
+it('shows a log without reading the tracking pauses', async () => {
+  const services = await renderApp({prepare: seedOnboardedUser});
+  const executeSpy = jest.spyOn(services.fakes.sqlDriver, 'execute');
+
+  await logPrayer(services, {date: '2027-05-12', prayer: 'dhuhr'});
+  await advanceTime();
+
+  expect(
+    screen.getByRole('button', {name: /^Dhuhr, Prayed/}),
+  ).toBeOnTheScreen();
+  expect(executeSpy.mock.calls.join()).not.toContain('tracking_pauses');
+});

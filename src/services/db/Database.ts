@@ -8,7 +8,9 @@ import type {SqlDriver} from './SqlDriver';
 export type Connection = BaseSQLiteDatabase<'async', SqliteRemoteResult>;
 
 type Operation<Result> = (connection: Connection) => Promise<Result>;
-type WriteListener = () => Promise<void>;
+/** `logs` declares that a write changes only prayer logs, so the configuration stays valid. */
+type WriteScope = 'all' | 'logs';
+type WriteListener = (scope: WriteScope) => Promise<void>;
 
 /**
  * Runs operations one at a time on the one connection. An operation uses the
@@ -17,7 +19,10 @@ type WriteListener = () => Promise<void>;
 export interface Database {
   read<Result>(operation: Operation<Result>): Promise<Result>;
   /** Runs `operation` in a transaction, then waits for the write listeners. */
-  write<Result>(operation: Operation<Result>): Promise<Result>;
+  write<Result>(
+    operation: Operation<Result>,
+    scope?: WriteScope,
+  ): Promise<Result>;
   /** Returns the function that removes `listener`. */
   addWriteListener(listener: WriteListener): () => void;
 }
@@ -49,11 +54,11 @@ export function createDatabase(
 
   return {
     read: runOperation,
-    async write(operation) {
+    async write(operation, scope = 'all') {
       const result = await runOperation(connection =>
         connection.transaction(operation),
       );
-      await Promise.all([...writeListeners].map(listener => listener()));
+      await Promise.all([...writeListeners].map(listener => listener(scope)));
       return result;
     },
     addWriteListener(listener) {

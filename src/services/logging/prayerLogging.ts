@@ -4,13 +4,15 @@ import {
   type LogDetails,
   type PrayerKey,
 } from '../../model/logging/prayerLog';
+import {getCalculationSettings} from '../../model/settings/settings';
 import {
   deletePrayerLog,
-  insertPrayerLogs,
+  insertPrayerLog,
   updateLogDetails,
 } from '../db/queries/prayerLogs';
+import {listAdjustedRamadans} from '../db/queries/ramadan';
+import {readSettings} from '../db/queries/settings';
 import type {Services} from '../Services';
-import {loadConfiguration} from '../settings/loadConfiguration';
 
 export interface LogRequest extends PrayerKey {
   /** The user's own choices. They replace those of an existing log. */
@@ -21,37 +23,38 @@ export interface LogRequest extends PrayerKey {
  * Logs a prayer once: without `details`, an existing log is left as it is. Returns
  * false, and writes nothing, when the prayer is in the future or too far in the past.
  */
-export async function logPrayer(
-  services: Services,
+export function logPrayer(
+  {clock, createUuid, database}: Services,
   {date, prayer, details}: LogRequest,
 ): Promise<boolean> {
   const key = {date, prayer};
-  const now = services.clock.getNow();
-  const {calculation} = await loadConfiguration(services);
-  if (calculation === null || !isLoggable(key, now, calculation)) {
-    return false;
-  }
-  await services.database.write(async connection => {
-    await insertPrayerLogs(connection, [
-      {
-        ...key,
-        id: services.createUuid(),
-        status: 'prayed',
-        timing: getDefaultTiming(key, now, calculation),
-        note: null,
-        loggedAt: now.toISOString(),
-      },
-    ]);
+  const now = clock.getNow();
+  return database.write(async connection => {
+    const calculation = getCalculationSettings(
+      await readSettings(connection),
+      await listAdjustedRamadans(connection),
+    );
+    if (calculation === null || !isLoggable(key, now, calculation)) {
+      return false;
+    }
+    await insertPrayerLog(connection, {
+      ...key,
+      id: createUuid(),
+      status: 'prayed',
+      timing: getDefaultTiming(key, now, calculation),
+      note: null,
+      loggedAt: now.toISOString(),
+    });
     if (details) {
       await updateLogDetails(connection, key, details);
     }
-  });
-  return true;
+    return true;
+  }, 'logs');
 }
 
 export function removePrayerLog(
   {database}: Services,
   key: PrayerKey,
 ): Promise<void> {
-  return database.write(connection => deletePrayerLog(connection, key));
+  return database.write(connection => deletePrayerLog(connection, key), 'logs');
 }

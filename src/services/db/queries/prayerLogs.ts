@@ -7,7 +7,6 @@ import type {
 } from '../../../model/logging/prayerLog';
 import type {Connection} from '../Database';
 import {prayerLogs} from '../schema';
-import {splitIntoBatches} from './batches';
 
 function matchKey({date, prayer}: PrayerKey): SQL | undefined {
   return and(eq(prayerLogs.date, date), eq(prayerLogs.prayer, prayer));
@@ -26,17 +25,15 @@ export function listPrayerLogs(
     .all();
 }
 
-/** Skips each log whose date and prayer already have one. */
-export async function insertPrayerLogs(
+/** Does nothing when the date and prayer already have a log. */
+export async function insertPrayerLog(
   connection: Connection,
-  logs: readonly PrayerLog[],
+  log: PrayerLog,
 ): Promise<void> {
-  for (const batch of splitIntoBatches(logs)) {
-    await connection
-      .insert(prayerLogs)
-      .values(batch)
-      .onConflictDoNothing({target: [prayerLogs.date, prayerLogs.prayer]});
-  }
+  await connection
+    .insert(prayerLogs)
+    .values(log)
+    .onConflictDoNothing({target: [prayerLogs.date, prayerLogs.prayer]});
 }
 
 export async function updateLogDetails(

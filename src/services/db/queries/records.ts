@@ -2,8 +2,8 @@ import {mergePauses} from '../../../model/progress/pauseRules';
 import type {Preferences, RecordLists} from '../../../model/records/records';
 import type {Connection} from '../Database';
 import * as tables from '../schema';
-import {splitIntoBatches} from './batches';
 import {readFocusConfig, updateFocusConfig} from './focus';
+import {insertRows} from './insertRows';
 import {listIqamaOffsets, saveIqamaOffset} from './iqamaOffsets';
 import {
   listAdjustedRamadans,
@@ -57,11 +57,7 @@ export async function insertRecordLists(
     'ramadanPeriods',
     'readingBlocks',
   ] as const) {
-    for (const batch of splitIntoBatches<RecordLists[typeof kind][number]>(
-      lists[kind],
-    )) {
-      await connection.insert(tables[kind]).values(batch);
-    }
+    await insertRows(connection, tables[kind], lists[kind]);
   }
   const localPauses = await listTrackingPauses(connection);
   await replaceTrackingPauses(

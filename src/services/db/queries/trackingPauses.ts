@@ -1,6 +1,7 @@
 import type {TrackingPause} from '../../../model/progress/trackingPause';
 import type {Connection} from '../Database';
 import {trackingPauses} from '../schema';
+import {insertRows} from './insertRows';
 
 export function listTrackingPauses(
   connection: Connection,
@@ -17,7 +18,5 @@ export async function replaceTrackingPauses(
   pauses: TrackingPause[],
 ): Promise<void> {
   await connection.delete(trackingPauses);
-  if (pauses.length > 0) {
-    await connection.insert(trackingPauses).values(pauses);
-  }
+  await insertRows(connection, trackingPauses, pauses);
 }

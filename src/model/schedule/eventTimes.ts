@@ -111,6 +111,16 @@ export function calculateEventTimes(
     return isPolar ? {...time, estimateReason: 'nearestLatitude'} : time;
   }
 
+  /** A sunrise or sunset that `includeLocalDaylight` kept is not an estimate. */
+  function markHorizon(
+    time: EventTime,
+    event: 'sunrise' | 'sunset',
+  ): EventTime {
+    const isLocal =
+      time.minutes === day[event] && day[event] !== solarDay[event];
+    return isLocal ? time : markPolar(time);
+  }
+
   function resolveAngle(prayer: TwilightPrayer, angle: number): EventTime {
     if (isPolar) {
       // Dawn and dusk still occur during most of the polar night.
@@ -140,10 +150,10 @@ export function calculateEventTimes(
         });
   return {
     fajr: resolveAngle('fajr', method.fajrAngle),
-    sunrise: markPolar(resolveHorizon(day, RISING, parameters)),
+    sunrise: markHorizon(resolveHorizon(day, RISING, parameters), 'sunrise'),
     dhuhr: markPolar({minutes: day.noon}),
     asr: markPolar({minutes: calculateAsr(path, settings.madhab)}),
-    maghrib: markPolar(resolveMaghrib(day, isha, parameters)),
+    maghrib: markHorizon(resolveMaghrib(day, isha, parameters), 'sunset'),
     isha,
   };
 }

@@ -150,6 +150,18 @@ describe('failure', () => {
     expect(screen.getByRole('heading', {name: 'Toronto'})).toBeOnTheScreen();
   });
 
+  it('names the place from which a nearby cached list is measured', async () => {
+    const {api} = await renderScenario('recent');
+    api.listMosques = () => Promise.reject(new Error('Network Error'));
+
+    await chooseLocation('yyz', /^Toronto \(YYZ\)/);
+
+    expect(screen.getByText(/^Saved list: Toronto, /)).toBeOnTheScreen();
+    expect(
+      screen.getByRole('heading', {name: 'Toronto (YYZ)'}),
+    ).toBeOnTheScreen();
+  });
+
   it('retries the requested place, not the cached one', async () => {
     const {api} = await renderScenario('recent');
     api.listMosques = jest

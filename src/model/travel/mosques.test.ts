@@ -139,9 +139,30 @@ describe('selectCachedList', () => {
   it.each([
     ['no centre', null],
     ['a centre far from every list', createPoint(11)],
+    ['a centre 22 km outside the nearest list', createPoint(10.4)],
   ])('returns the latest list for %s', (_, center) => {
     expect(selectCachedList(lists, center)).toBe(lists[0]);
   });
+
+  it.each([
+    [22, 8],
+    [26, 30],
+  ])(
+    'from %i km towards a mosque cached at 30 km, shows %i km',
+    (offsetKm, expectedKm) => {
+      const cachedList = {
+        center: createPoint(0),
+        mosques: [createMosque([30, 42])],
+      };
+
+      const list = selectCachedList(
+        [cachedList],
+        createPoint(offsetKm / KM_PER_DEGREE),
+      );
+
+      expect(list.mosques[0].distanceKm).toBeCloseTo(expectedKm);
+    },
+  );
 
   it('measures the nearest list from the requested centre', () => {
     const list = selectCachedList(lists, createPoint(10.05));

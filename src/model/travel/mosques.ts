@@ -16,7 +16,9 @@ export interface NearbyMosque extends Coordinates, DriveEstimate {
 
 export interface MosqueList {
   center: NamedLocation;
-  /** Nearest to `center` first. */
+  /** Where the distances start, when a cached list was measured again. By default, `center`. */
+  measuredFrom?: NamedLocation;
+  /** Nearest first. */
   mosques: NearbyMosque[];
   /** ISO 8601 instant. */
   fetchedAt: string;
@@ -24,8 +26,9 @@ export interface MosqueList {
 
 const MAX_MOSQUE_COUNT = 20;
 const SHARED_DECIMAL_COUNT = 2;
-/** Extrapolated further, a city's driving times would overstate a highway drive. */
-const CACHE_MATCH_RADIUS_KM = 10;
+const CACHE_MATCH_RADIUS_KM = 25;
+/** Further outside a list, its city pace would overstate a highway drive. */
+const MAX_EXTRAPOLATION_KM = 10;
 /** Under this distance, the server's rounding to whole minutes dominates the pace. */
 const MIN_PACE_DISTANCE_KM = 1;
 
@@ -96,13 +99,18 @@ export function findNearestMosques(
     }));
 }
 
+function getMatchRadiusKm({mosques}: MosqueList): number {
+  const listRadiusKm = mosques.at(-1)?.distanceKm ?? 0;
+  return Math.min(listRadiusKm + MAX_EXTRAPOLATION_KM, CACHE_MATCH_RADIUS_KM);
+}
+
 /**
  * The list to show when a search fails: one cached near `center`, with its distances
  * measured from `center`, else the latest. `cachedLists` is ordered latest first.
  */
 export function selectCachedList(
   cachedLists: readonly MosqueList[],
-  center: Coordinates | null,
+  center: NamedLocation | null,
 ): MosqueList | null {
   const latestList = cachedLists[0] ?? null;
   if (center === null) {
@@ -110,9 +118,11 @@ export function selectCachedList(
   }
   const [match] = cachedLists
     .map(list => ({list, offsetKm: calculateDistanceKm(center, list.center)}))
-    .filter(({offsetKm}) => offsetKm <= CACHE_MATCH_RADIUS_KM)
+    .filter(({list, offsetKm}) => offsetKm <= getMatchRadiusKm(list))
     .sort((first, second) => first.offsetKm - second.offsetKm);
-  return match
-    ? {...match.list, mosques: findNearestMosques(center, match.list.mosques)}
-    : latestList;
+  if (match === undefined) {
+    return latestList;
+  }
+  const mosques = findNearestMosques(center, match.list.mosques);
+  return {...match.list, measuredFrom: center, mosques};
 }

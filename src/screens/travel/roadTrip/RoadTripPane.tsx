@@ -26,7 +26,8 @@ export function RoadTripPane({search}: RoadTripPaneProps): ReactNode {
   const isLocating = result.status === 'locating';
   const isLoading = isLocating || result.status === 'searching';
   const hasMosques = Boolean(result.list?.mosques.length);
-  const displayedCenter = result.list?.center ?? search.center;
+  const displayedCenter =
+    result.list?.measuredFrom ?? result.list?.center ?? search.center;
 
   const nearDeviceAction = {
     label: t('travel.roadTrip.nearMe'),

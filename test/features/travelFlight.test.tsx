@@ -212,6 +212,16 @@ describe('schedule', () => {
     expect(screen.getByRole('radio', {name: 'Flight'})).toBeChecked();
   });
 
+  it.each([
+    ['2027-05-14T10:14:00+10:00', '13 h 50 min'],
+    ['2027-05-14T12:30:00+10:00', 'Lands in 11 h 35 min'],
+    ['2027-05-14T07:05:00-07:00', '13 h 50 min'],
+  ])('at %s labels the route "%s"', async (now, expectedText) => {
+    await renderApp({...TRAVEL_SCENARIOS['travel-flight-airborne'], now});
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
   it('says when no prayer begins during the flight', async () => {
     await renderFlightPane(TRAVEL_SCENARIOS['travel-flight-no-prayer']);
 

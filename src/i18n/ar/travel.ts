@@ -45,6 +45,7 @@ export const travel = {
     removeTitle: 'إزالة هذه الرحلة؟',
     confirmRemoval: 'إزالة',
     totalDuration: 'لمدة {{duration}}',
+    landsIn: 'الهبوط بعد {{duration}}',
     // U+200F keeps a time out of the left-to-right run of a preceding Latin city name.
     pair: '{{first}}\u200f، {{second}}',
     prayerCount_zero: 'لا صلوات خلال هذه الرحلة',

@@ -46,6 +46,7 @@ export const travel = {
     removeTitle: 'Remove this flight?',
     confirmRemoval: 'Remove',
     totalDuration: '{{duration}}',
+    landsIn: 'Lands in {{duration}}',
     pair: '{{first}} · {{second}}',
     prayerCount_one: '{{count}} prayer during this flight',
     prayerCount_other: '{{count}} prayers during this flight',

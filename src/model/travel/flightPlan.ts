@@ -64,6 +64,13 @@ export function isFlightCurrent(flight: Flight, now: Date): boolean {
   );
 }
 
+/** From 0 at take-off to 1 at landing. Null on the ground. */
+export function getFlownFraction(flight: Flight, now: Date): number | null {
+  const fraction =
+    countMinutesBetween(flight.departsAt, now) / flight.durationMinutes;
+  return fraction >= 0 && fraction < 1 ? fraction : null;
+}
+
 export function getDepartureDateLimits(today: LocalDate): {
   minimumDate: LocalDate;
   maximumDate: LocalDate;

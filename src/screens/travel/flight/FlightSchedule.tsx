@@ -25,7 +25,7 @@ export function FlightSchedule({plan}: FlightScheduleProps): ReactNode {
     : undefined;
   return (
     <>
-      <RouteCard plan={plan} flight={flight} prayers={prayers} />
+      <RouteCard plan={plan} flight={flight} prayers={prayers} now={now} />
       {prayers.length === 0 ? (
         <StatusMessage
           icon={PlaneLanding}

@@ -1,3 +1,4 @@
+import Plane from 'lucide-react-native/icons/plane';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
@@ -10,6 +11,8 @@ import {PRAYER_ICONS} from '../../shared/prayerIcons';
 interface RouteArcProps {
   prayers: readonly FlightPrayer[];
   durationMinutes: number;
+  /** Null hides the aircraft. */
+  flownFraction: number | null;
   /** Centred under the arc. */
   children: ReactNode;
 }
@@ -27,19 +30,29 @@ const ARC_HEIGHT = 62;
 /** A parabola: the control point of a quadratic curve is twice as high as its apex. */
 const ARC_PATH = `M0 ${ARC_HEIGHT + 1} q${VIEW_BOX_WIDTH / 2} ${-2 * ARC_HEIGHT} ${VIEW_BOX_WIDTH} 0`;
 const ENDPOINT_SIZE = 10;
-const PRAYER_MARKER_SIZE = 28;
-/** The width of a prayer marker, as a fraction of the arc on a 320-point screen. */
+const ICON_MARKER_SIZE = 28;
+/** The width of an icon marker, as a fraction of the arc on a 320-point screen. */
 const MARKER_GAP_FRACTION = 0.12;
 
 /** The arc is symmetric, so positioning its markers from `start` mirrors it in Arabic. */
 export function RouteArc({
   prayers,
   durationMinutes,
+  flownFraction,
   children,
 }: RouteArcProps): ReactNode {
   const {colors} = useTheme();
+  const markers = [
+    ...prayers.map(({prayer, minutesAfterTakeoff}) => ({
+      prayer,
+      fraction: minutesAfterTakeoff / durationMinutes,
+    })),
+    ...(flownFraction === null
+      ? []
+      : [{prayer: null, fraction: flownFraction}]),
+  ].sort((first, second) => first.fraction - second.fraction);
   const fractions = spreadFractions(
-    prayers.map(prayer => prayer.minutesAfterTakeoff / durationMinutes),
+    markers.map(({fraction}) => fraction),
     MARKER_GAP_FRACTION,
   );
   return (
@@ -68,13 +81,18 @@ export function RouteArc({
         </Svg>
         <ArcMarker fraction={0} size={ENDPOINT_SIZE} color="onSky" />
         <ArcMarker fraction={1} size={ENDPOINT_SIZE} color="onSky" />
-        {prayers.map(({prayer}, index) => (
+        {markers.map(({prayer}, index) => (
           <ArcMarker
             key={index}
             fraction={fractions[index] ?? 0}
-            size={PRAYER_MARKER_SIZE}
-            color="goldSoft">
-            <Icon icon={PRAYER_ICONS[prayer]} color="onGold" size={16} />
+            size={ICON_MARKER_SIZE}
+            color={prayer ? 'goldSoft' : 'onSky'}>
+            <Icon
+              icon={prayer ? PRAYER_ICONS[prayer] : Plane}
+              color="onGold"
+              size={16}
+              isDirectional={prayer === null}
+            />
           </ArcMarker>
         ))}
       </Box>

@@ -2,12 +2,14 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Box, GradientCard, Pill, Row, Text} from '../../../components';
 import {useFormatter} from '../../../hooks/useFormatter';
+import {countMinutesBetween} from '../../../model/calendar/duration';
 import {getLocalDate} from '../../../model/calendar/timeZone';
 import type {Flight, FlightPrayer} from '../../../model/flight';
 import {
   type FlightEndpoint,
   type FlightPlan,
   getArrivalTime,
+  getFlownFraction,
 } from '../../../model/travel/flightPlan';
 import {RouteArc} from './RouteArc';
 import {useJoinPair} from './useJoinPair';
@@ -16,6 +18,7 @@ interface RouteCardProps {
   plan: FlightPlan;
   flight: Flight;
   prayers: readonly FlightPrayer[];
+  now: Date;
 }
 
 interface EndpointLabelProps {
@@ -24,19 +27,34 @@ interface EndpointLabelProps {
   align: 'start' | 'end';
 }
 
-export function RouteCard({plan, flight, prayers}: RouteCardProps): ReactNode {
+export function RouteCard({
+  plan,
+  flight,
+  prayers,
+  now,
+}: RouteCardProps): ReactNode {
   const {t} = useTranslation();
   const formatter = useFormatter();
   const {durationMinutes} = flight;
+  const arrivesAt = getArrivalTime(flight);
+  const flownFraction = getFlownFraction(flight, now);
+  const durationLabel =
+    flownFraction === null
+      ? t('travel.flight.totalDuration', {
+          duration: formatter.formatDuration(durationMinutes),
+        })
+      : t('travel.flight.landsIn', {
+          duration: formatter.formatDuration(
+            countMinutesBetween(now, arrivesAt),
+          ),
+        });
   return (
     <GradientCard gradient="twilight" padding="lg" gap="xs">
-      <RouteArc prayers={prayers} durationMinutes={durationMinutes}>
-        <Pill
-          tone="sky"
-          label={t('travel.flight.totalDuration', {
-            duration: formatter.formatDuration(durationMinutes),
-          })}
-        />
+      <RouteArc
+        prayers={prayers}
+        durationMinutes={durationMinutes}
+        flownFraction={flownFraction}>
+        <Pill tone="sky" label={durationLabel} />
       </RouteArc>
       <Row alignItems="flex-start" gap="md">
         <EndpointLabel
@@ -46,7 +64,7 @@ export function RouteCard({plan, flight, prayers}: RouteCardProps): ReactNode {
         />
         <EndpointLabel
           endpoint={plan.destination}
-          instant={getArrivalTime(flight)}
+          instant={arrivesAt}
           align="end"
         />
       </Row>

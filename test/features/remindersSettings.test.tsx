@@ -1,7 +1,11 @@
 import {screen} from '@testing-library/react-native';
-import {REMINDERS_SCENARIOS} from '../../dev/scenarios/reminders';
+import {
+  REMINDERS_SCENARIOS,
+  seedReminders,
+} from '../../dev/scenarios/reminders';
 import {seedOnboardedUser} from '../../dev/scenarios/seeds';
 import {readSettings} from '../../src/services/db/queries/settings';
+import {readingBlocks} from '../../src/services/db/schema';
 import {toggleReminderPrayer} from '../../src/services/notifications/toggleReminderPrayer';
 import {createTestServices} from '../createTestServices';
 import {advanceTime, pressControl, renderApp, resumeApp} from '../renderApp';
@@ -69,6 +73,34 @@ it('offers exact-alarm access until it is granted', async () => {
   await resumeApp();
 
   expect(screen.queryByText('Reminders may arrive late')).toBeNull();
+});
+
+it('offers exact-alarm access when the only reminder is a reading block', async () => {
+  await renderApp({
+    tab: 'SettingsTab',
+    async prepare(services) {
+      services.fakes.notifier.isExactAlarmAllowed = false;
+      await seedReminders(services, {
+        adhanEnabled: false,
+        checkInEnabled: false,
+      });
+      await services.database.write(connection =>
+        connection
+          .insert(readingBlocks)
+          .values({
+            id: 'a',
+            time: '21:00',
+            durationMin: 30,
+            days: [1],
+            hijriYear: 1449,
+          }),
+      );
+    },
+  });
+
+  expect(
+    await screen.findByText('Reminders may arrive late'),
+  ).toBeOnTheScreen();
 });
 
 it('shows a scheduling failure until a retry succeeds', async () => {

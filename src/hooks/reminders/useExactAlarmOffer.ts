@@ -16,7 +16,7 @@ interface ExactAlarmOffer {
 export function useExactAlarmOffer(): ExactAlarmOffer {
   const {t} = useTranslation();
   const {notifier} = useServices();
-  const {settings, fastReminders} = useConfiguration();
+  const {settings, fastReminders, readingBlocks} = useConfiguration();
   const {permission} = useNotificationPermission();
   const {data: hasAccess} = useQuery({
     queryKey: [DEVICE_QUERY_KEY, 'exactAlarmAccess'],
@@ -24,7 +24,8 @@ export function useExactAlarmOffer(): ExactAlarmOffer {
   });
   const isAnyEnabled =
     PRAYER_REMINDER_KINDS.some(kind => settings[`${kind}Enabled`]) ||
-    fastReminders.some(({enabled}) => enabled);
+    fastReminders.some(({enabled}) => enabled) ||
+    readingBlocks.length > 0;
   return {
     isNeeded: isAnyEnabled && permission === 'granted' && hasAccess === false,
     openSystemSettings: () =>

@@ -7,6 +7,10 @@ export function addMinutes(instant: Date, minutes: number): Date {
   return new Date(instant.getTime() + minutes * MS_PER_MINUTE);
 }
 
+export function floorToMinute(instant: Date): Date {
+  return new Date(instant.getTime() - (instant.getTime() % MS_PER_MINUTE));
+}
+
 /** Negative when `end` precedes `start`. Not rounded. */
 export function countMinutesBetween(start: Date, end: Date): number {
   return (end.getTime() - start.getTime()) / MS_PER_MINUTE;

@@ -1,4 +1,4 @@
-import {MS_PER_DAY, MS_PER_MINUTE} from '../calendar/duration';
+import {floorToMinute, MS_PER_DAY} from '../calendar/duration';
 import {getLocalDate} from '../calendar/timeZone';
 import {
   getCacheAgeMs,
@@ -93,11 +93,6 @@ function createOffState(
   return {status: 'off', reason, intervals};
 }
 
-/** Keeps every boundary on a whole minute, which is when the screens read the clock. */
-function floorToMinute(instant: Date): Date {
-  return new Date(instant.getTime() - (instant.getTime() % MS_PER_MINUTE));
-}
-
 /** The one source of both the displayed status and the system's plan. */
 export function getFocusState(now: Date, inputs: FocusInputs): FocusState {
   const {focusConfig, calculation, entitlement, trackingPauses} = inputs;
@@ -118,6 +113,7 @@ export function getFocusState(now: Date, inputs: FocusInputs): FocusState {
       !isDatePaused(focusWindow.date, trackingPauses) &&
       !inputs.endedWindows.some(key => isSamePrayer(key, focusWindow)),
   );
+  // Every boundary is a whole minute, which is when the screens read the clock.
   const intervals = mergeWindows(
     truncateWindows(windows, floorToMinute(premiumDeadline)),
   ).filter(({end}) => end > now);

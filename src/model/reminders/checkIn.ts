@@ -1,4 +1,4 @@
-import {addMinutes, MS_PER_MINUTE} from '../calendar/duration';
+import {addMinutes, floorToMinute} from '../calendar/duration';
 import type {LocalDate} from '../calendar/localDate';
 import {
   getEarliestLoggableDate,
@@ -36,8 +36,7 @@ export interface ReminderInputs {
 
 /** Floored to the minute, like every other reminder time. */
 export function getSnoozeEnd(now: Date): Date {
-  const minuteStart = new Date(now.getTime() - (now.getTime() % MS_PER_MINUTE));
-  return addMinutes(minuteStart, SNOOZE_MINUTES);
+  return addMinutes(floorToMinute(now), SNOOZE_MINUTES);
 }
 
 /** Whether `checkIn` still awaits an answer. */

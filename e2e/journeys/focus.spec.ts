@@ -55,7 +55,7 @@ test('logging the prayer offers to end its window, in Arabic', async ({
 }) => {
   await page.goto('/?scenario=focus-end-offer&language=ar');
   await page.getByRole('button', {name: /^الظهر/}).click();
-  await page.getByRole('button', {name: 'الإنهاء الآن'}).click();
+  await page.getByRole('button', {name: 'إنهاء الآن'}).click();
 
   await expect(page.getByText('تركيز الصلاة: مجدول')).toBeVisible();
 });

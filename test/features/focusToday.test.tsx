@@ -94,7 +94,7 @@ describe('logging during the Dhuhr window', () => {
 
   it('keeps the window when the offer is declined', async () => {
     await pressControl(/^Dhuhr/);
-    await pressControl('Keep it quiet');
+    await pressControl('Keep apps quiet');
 
     expect(screen.queryByText('End now')).toBeNull();
     expect(shield.listShieldedApps()).toHaveLength(6);

@@ -147,7 +147,7 @@ export const focus = {
   offer: {
     title: '{{prayer}} is logged',
     message: 'Apps stay quiet until {{time}}.\nEnd this window now?',
-    keep: 'Keep it quiet',
+    keep: 'Keep apps quiet',
   },
   shield: {
     title: 'Quiet time for {{prayers}}',

@@ -65,7 +65,12 @@ function SetupContent(): ReactNode {
     );
   }
   if (calculation === null) {
-    return <NoLocationCard title={t('focus.offReasons.noLocation')} />;
+    return (
+      <>
+        <FocusHero />
+        <NoLocationCard title={t('focus.offReasons.noLocation')} />
+      </>
+    );
   }
   if (isPending || state === undefined) {
     return (

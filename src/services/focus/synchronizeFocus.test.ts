@@ -37,7 +37,9 @@ it('translates the plan when the language changes', async () => {
   await saveSettings(services, {language: 'ar'});
   await synchronizeSchedules(services);
 
-  expect(shield.plan.intervals[0].message).toBe('يعود هذا التطبيق عند ١:٣٥ م.');
+  expect(shield.plan.intervals[0].message).toBe(
+    'يعود هذا التطبيق الساعة ١:٣٥ م.',
+  );
   expect(shield.plan.labels).toEqual({
     closeButton: 'إغلاق',
     channelName: 'تركيز الصلاة',

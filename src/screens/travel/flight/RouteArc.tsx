@@ -5,7 +5,7 @@ import Svg, {Path} from 'react-native-svg';
 import {Box, Icon} from '../../../components';
 import type {FlightPrayer} from '../../../model/flight';
 import {spreadFractions} from '../../../model/travel/spreadFractions';
-import {type ColorName, useTheme} from '../../../theme';
+import {type ColorName, useIsNarrowLayout, useTheme} from '../../../theme';
 import {PRAYER_ICONS} from '../../shared/prayerIcons';
 
 interface RouteArcProps {
@@ -42,6 +42,8 @@ export function RouteArc({
   children,
 }: RouteArcProps): ReactNode {
   const {colors} = useTheme();
+  // In a narrow layout, `children` are too wide to fit between the markers.
+  const paddingTop = useIsNarrowLayout() ? ARC_HEIGHT + ENDPOINT_SIZE : 0;
   const markers = [
     ...prayers.map(({prayer, minutesAfterTakeoff}) => ({
       prayer,
@@ -60,9 +62,9 @@ export function RouteArc({
       minHeight={ARC_HEIGHT + ENDPOINT_SIZE}
       marginTop="lg"
       marginHorizontal="md"
-      paddingTop="xl"
       alignItems="center"
-      justifyContent="flex-end">
+      justifyContent="flex-end"
+      style={{paddingTop}}>
       <Box aria-hidden style={StyleSheet.absoluteFill}>
         <Svg
           width="100%"

@@ -1,23 +1,9 @@
 import {FAKE_BACKEND_URL} from '../addresses';
 import {expect, expectNoSeriousAxeViolations, test} from '../fixtures';
+import {chooseLocation, fillFlightForm} from '../travelActions';
+import {pressButton} from '../weekActions';
 
 const TRAVEL_URL = '/?scenario=travel-server';
-
-function pressButton(page, name) {
-  return page.getByRole('button', {name}).first().click();
-}
-
-async function chooseLocation(page, field, query, match) {
-  await pressButton(page, field);
-  await page.getByRole('textbox', {name: 'City or airport'}).fill(query);
-  await pressButton(page, match);
-}
-
-async function pickDateTime(page, mode, value) {
-  await pressButton(page, `Departure ${mode}`);
-  await page.getByLabel(`Choose a ${mode}`, {exact: true}).fill(value);
-  await pressButton(page, 'Done');
-}
 
 test('mosques near the phone and a searched city, against the real server', async ({
   page,
@@ -37,7 +23,10 @@ test('mosques near the phone and a searched city, against the real server', asyn
 
   await chooseLocation(page, 'Choose a place', 'istanbul', /^Istanbul, /);
   await expect(page.getByRole('heading', {name: 'Istanbul'})).toBeVisible();
-  await pressButton(page, /, 0\.\d km · about [1-3] min by car$/);
+  await page
+    .getByRole('button', {name: /, 0\.\d km · about [1-3] min by car$/})
+    .first()
+    .click();
   await expect(page.getByRole('button', {name: 'Open in maps'})).toBeVisible();
 });
 
@@ -46,13 +35,13 @@ test('a flight between two airports, against the real server', async ({
   context,
 }) => {
   await page.goto(TRAVEL_URL);
-  await page.getByRole('radio', {name: 'Flight'}).click();
-  await pressButton(page, 'Add flight');
-  await chooseLocation(page, /^From,/, 'lhr', /^London \(LHR\)/);
-  await chooseLocation(page, /^To,/, 'DXB', /^Dubai \(DXB\)/);
-  await pickDateTime(page, 'date', '2027-05-14');
-  await pickDateTime(page, 'time', '14:00');
-  await page.getByRole('textbox', {name: 'Duration'}).fill('7h');
+  await fillFlightForm(page, {
+    originCode: 'lhr',
+    destinationCode: 'DXB',
+    date: '2027-05-14',
+    time: '14:00',
+    duration: '7h',
+  });
   await expectNoSeriousAxeViolations(page);
   await pressButton(page, 'Show prayers');
   await expect(page.getByText('Dubai · 12:00 AM')).toBeVisible();

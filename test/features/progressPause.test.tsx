@@ -79,6 +79,7 @@ describe('a pause started after all five prayers are logged', () => {
   });
 
   it('can be cancelled before it starts', async () => {
+    await pressControl('Resume');
     await pressControl('Keep tracking');
 
     expect(await readPauseDates(services)).toEqual([]);
@@ -91,6 +92,7 @@ it('leaves no pause when tracking resumes on its first day', async () => {
     endDate: null,
   });
 
+  await pressControl('Resume');
   await pressControl('Resume today');
 
   expect(await readPauseDates(services)).toEqual([]);

@@ -86,7 +86,6 @@ export const progress = {
     start: 'إيقاف من اليوم',
     startTomorrow: 'إيقاف من الغد',
     startsTomorrow: 'تتوقف المتابعة غدًا',
-    todayCounts: 'يبقى اليوم محسوبًا في مداومتك.',
     keepTracking: 'مواصلة المتابعة',
     addEarlier: 'إضافة أيام سابقة',
     active: 'المتابعة متوقفة مؤقتًا',

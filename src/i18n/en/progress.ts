@@ -74,7 +74,6 @@ export const progress = {
     start: 'Pause from today',
     startTomorrow: 'Pause from tomorrow',
     startsTomorrow: 'Tracking pauses tomorrow',
-    todayCounts: 'Today still counts towards your streak.',
     keepTracking: 'Keep tracking',
     addEarlier: 'Add earlier days',
     active: 'Tracking is paused',

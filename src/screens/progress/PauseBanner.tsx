@@ -1,24 +1,18 @@
 import CirclePause from 'lucide-react-native/icons/circle-pause';
-import CirclePlay from 'lucide-react-native/icons/circle-play';
 import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Box, Button, Card, Dialog, Icon, Text} from '../../components';
+import {Box, Button, Card, Icon, Text} from '../../components';
 import {useConfiguration} from '../../hooks/useConfiguration';
 import {findCurrentOrNextPause} from '../../model/progress/pauseRules';
 import type {TodayProps} from '../shared/todayProps';
 import {describePause} from './describePause';
-import {useResumePrompt} from './useResumePrompt';
+import {ResumeDialog} from './ResumeDialog';
 
 export function PauseBanner({today}: TodayProps): ReactNode {
   const {t} = useTranslation();
   const {trackingPauses} = useConfiguration();
   const pause = findCurrentOrNextPause(trackingPauses, today);
   const [isDialogVisible, setIsDialogVisible] = useState(false);
-  const resumePrompt = useResumePrompt(pause, today, closeDialog);
-
-  function closeDialog(): void {
-    setIsDialogVisible(false);
-  }
 
   return (
     <>
@@ -43,12 +37,11 @@ export function PauseBanner({today}: TodayProps): ReactNode {
           />
         </Card>
       )}
-      <Dialog
+      <ResumeDialog
         isVisible={isDialogVisible}
-        icon={CirclePlay}
-        title={t('progress.pause.resumeTitle')}
-        {...resumePrompt}
-        onClose={closeDialog}
+        pause={pause}
+        today={today}
+        onClose={() => setIsDialogVisible(false)}
       />
     </>
   );

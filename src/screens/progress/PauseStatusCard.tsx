@@ -1,5 +1,5 @@
 import CirclePause from 'lucide-react-native/icons/circle-pause';
-import type {ReactNode} from 'react';
+import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StatusMessage} from '../../components';
 import {usePauseStartDate} from '../../hooks/progress/usePauseStartDate';
@@ -8,7 +8,7 @@ import {useConfiguration} from '../../hooks/useConfiguration';
 import type {LocalDate} from '../../model/calendar/localDate';
 import {findCurrentOrNextPause} from '../../model/progress/pauseRules';
 import {describePause} from './describePause';
-import {useResumePrompt} from './useResumePrompt';
+import {ResumeDialog} from './ResumeDialog';
 
 interface PauseStatusCardProps {
   today: LocalDate;
@@ -18,19 +18,40 @@ export function PauseStatusCard({today}: PauseStatusCardProps): ReactNode {
   const {t} = useTranslation();
   const {trackingPauses} = useConfiguration();
   const pause = findCurrentOrNextPause(trackingPauses, today);
-  const resumePrompt = useResumePrompt(pause, today);
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
+  return (
+    <>
+      {pause ? (
+        <StatusMessage
+          icon={CirclePause}
+          tone="attention"
+          title={describePause(pause, today, t)}
+          message={t('progress.pause.intro')}
+          actions={[
+            {
+              label: t('progress.pause.resume'),
+              variant: 'secondary',
+              onPress: () => setIsDialogVisible(true),
+            },
+          ]}
+        />
+      ) : (
+        <StartPauseCard today={today} />
+      )}
+      <ResumeDialog
+        isVisible={isDialogVisible}
+        pause={pause}
+        today={today}
+        onClose={() => setIsDialogVisible(false)}
+      />
+    </>
+  );
+}
+
+function StartPauseCard({today}: PauseStatusCardProps): ReactNode {
+  const {t} = useTranslation();
   const startDate = usePauseStartDate(today);
   const {mutate: savePause} = useSavePause();
-  if (pause) {
-    return (
-      <StatusMessage
-        icon={CirclePause}
-        tone="attention"
-        title={describePause(pause, today, t)}
-        {...resumePrompt}
-      />
-    );
-  }
   if (startDate === undefined) {
     return null;
   }

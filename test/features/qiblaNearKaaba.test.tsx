@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {QIBLA_SCENARIOS} from '../../dev/scenarios/qibla';
 import {loadConfiguration} from '../../src/services/settings/loadConfiguration';
-import {pressControl, renderApp} from '../renderApp';
+import {pressControl, renderApp, resumeApp} from '../renderApp';
 
 async function renderAndLocate(scenarioName) {
   const services = await renderApp(QIBLA_SCENARIOS[scenarioName]);
@@ -27,6 +27,14 @@ it('does not save the device fix', async () => {
 
   const {calculation} = await loadConfiguration(services);
   expect(calculation.location.longitude).toBe(39.8256);
+});
+
+it('asks for a new fix after the app returns from the background', async () => {
+  await renderAndLocate('qibla-makkah-fix');
+
+  await resumeApp();
+
+  expect(screen.getByText('Where in Makkah are you?')).toBeOnTheScreen();
 });
 
 it('gives no bearing when the device fix is at the Kaaba', async () => {

@@ -1,24 +1,13 @@
 import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useEffect, useState} from 'react';
-import {AppState} from 'react-native';
+import {useCallback, useState} from 'react';
 import {createStore, type StoreApi} from 'zustand';
 import {useServices} from '../../contexts/ServicesContext';
 import {type Guidance, updateGuidance} from '../../model/qibla/guidance';
 import type {QiblaTarget} from '../../model/qibla/qiblaTarget';
+import {useIsInForeground} from './useIsInForeground';
 
 /** Holds null until the first reading. */
 export type GuidanceStore = StoreApi<Guidance | null>;
-
-function useIsInForeground(): boolean {
-  const [isInForeground, setIsInForeground] = useState(true);
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', state =>
-      setIsInForeground(state !== 'background'),
-    );
-    return () => subscription.remove();
-  }, []);
-  return isInForeground;
-}
 
 /**
  * Runs the compass while the screen is visible. Readings go to the returned store and do

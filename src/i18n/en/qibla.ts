@@ -32,9 +32,9 @@ export const qibla = {
   locate: 'Use my current position',
   locateAgain: 'Update my position',
   fromSaved:
-    'From your saved location. This near Makkah, the direction changes across town.',
+    'From your saved location. So close to Makkah, the direction changes across town.',
   fromDevice:
-    'From your current position. This near the Kaaba, it needs precise location to be on.',
+    'From your current position. So close to the Kaaba, keep precise location on.',
   inMakkah: {
     title: 'Where in Makkah are you?',
     message:

@@ -12,7 +12,8 @@ interface SkySceneProps {
 
 const SCENE_WIDTH = 390;
 const SCENE_HEIGHT = 290;
-const GRADIENT_OFFSETS = [0, 0.62, 0.95];
+/** The horizon's glow starts below the header's last line of text, which needs a contrast of 4.5. */
+const GRADIENT_OFFSETS = [0, 0.68, 0.95];
 /** The arc stays on the mosque's side of the scene, clear of the header's text. */
 const ARC = {startX: 232, width: 124, horizonY: 204, height: 78};
 const STARS = [

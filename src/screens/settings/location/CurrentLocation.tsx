@@ -13,7 +13,7 @@ import {
 } from '../../../model/calendar/timeZone';
 import {SchedulePreview} from '../../shared/SchedulePreview';
 import type {CalculationProps} from '../LocationGate';
-import {describeCoordinates} from './describeLocation';
+import {describeCoordinates, describeUtcOffset} from './describeLocation';
 
 export function CurrentLocation({calculation}: CalculationProps): ReactNode {
   const {t} = useTranslation();
@@ -23,6 +23,10 @@ export function CurrentLocation({calculation}: CalculationProps): ReactNode {
   const now = useNow();
   const {location} = calculation;
   const {countryCode, timeZone} = location;
+  const zoneName =
+    formatter.language === 'ar'
+      ? describeUtcOffset(now, timeZone, formatter)
+      : timeZone.replace(/_/g, ' ');
   const differsFromPhone =
     isTimeZone(device.timeZone) &&
     getUtcOffsetMinutes(now, device.timeZone) !==
@@ -43,7 +47,7 @@ export function CurrentLocation({calculation}: CalculationProps): ReactNode {
           icon={Globe}
           title={t('settings.timeZone.title')}
           subtitle={t('settings.timeZone.summary', {
-            name: timeZone.replace(/_/g, ' '),
+            name: zoneName,
             time: formatter.formatTime(now, timeZone),
           })}
           onPress={() => navigation.navigate('TimeZoneSettings')}

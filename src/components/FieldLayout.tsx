@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type {ReactNode} from 'react';
+import {type ReactNode, useEffect} from 'react';
+import {AccessibilityInfo} from 'react-native';
 import {Box} from './Box';
 import {Icon} from './Icon';
 import {Row} from './Row';
@@ -17,6 +18,12 @@ export function FieldLayout({
   error,
   children,
 }: FieldLayoutProps): ReactNode {
+  // iOS has no live regions.
+  useEffect(() => {
+    if (error !== undefined) {
+      AccessibilityInfo.announceForAccessibility(error);
+    }
+  }, [error]);
   return (
     <Box gap="xs">
       {label !== undefined && (
@@ -30,11 +37,7 @@ export function FieldLayout({
           <Box paddingTop="xxs">
             <Icon icon={CircleAlert} color="danger" size={14} />
           </Box>
-          <Text
-            role="alert"
-            aria-live="polite"
-            variant="caption"
-            color="danger">
+          <Text role="alert" variant="caption" color="danger">
             {error}
           </Text>
         </Row>

@@ -1,4 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 import {seedOnboardedUser} from '../../dev/scenarios/seeds';
 import {TODAY_SCENARIOS} from '../../dev/scenarios/today';
 import {listPrayerLogs} from '../../src/services/db/queries/prayerLogs';
@@ -177,4 +178,15 @@ it('shows a log without reading the tracking pauses', async () => {
     screen.getByRole('button', {name: /^Dhuhr, Prayed/}),
   ).toBeOnTheScreen();
   expect(executeSpy.mock.calls.join()).not.toContain('tracking_pauses');
+});
+
+it("announces a field's error to screen readers", async () => {
+  await renderApp({prepare: seedOnboardedUser});
+  await openLogSheet(/^Fajr/);
+
+  await enterText('Note', 'a'.repeat(201));
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'A note can have up to 200 characters.',
+  );
 });

@@ -51,19 +51,22 @@ it('gives an Arabic result its name in both scripts', async () => {
 
 it('keeps the matched Arabic name of a city that is bundled without one', async () => {
   const place = {
-    name: 'ديربورن',
-    city: 'ديربورن',
+    name: 'كوينز',
+    city: 'كوينز',
     kind: 'city',
     country: 'US',
-    lat: 42.3223,
-    lon: -83.1763,
-    tz: 'America/Detroit',
+    lat: 40.6815,
+    lon: -73.8365,
+    tz: 'America/New_York',
   };
 
   const {matches} = await searchLocations(
     {api: {searchPlaces: async () => [place]}},
-    'ديربورن',
+    'كوينز',
   );
 
-  expect(matches[0].location.arabicName).toBe('ديربورن');
+  expect(matches[0].location).toMatchObject({
+    name: 'Queens',
+    arabicName: 'كوينز',
+  });
 });

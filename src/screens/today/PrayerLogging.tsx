@@ -66,9 +66,9 @@ export function PrayerLogging(props: TodayProps): ReactNode {
         ) : (
           <CheckInCard {...props} logs={logs} onLog={logPrayer} />
         ))}
-      {/* The key returns the card to the new date at midnight. */}
+      {/* The key returns the card to today at midnight and at each prayer, so a later tap is not logged on a past date. */}
       <DayCard
-        key={today}
+        key={`${today} ${currentPrayer.prayer}`}
         {...props}
         logs={logs}
         onLog={logPrayer}

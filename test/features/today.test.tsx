@@ -10,6 +10,7 @@ import {
   resumeApp,
   setAppState,
 } from '../renderApp';
+import {UMEA} from '../schedule/locations';
 
 it('rolls over at midnight', async () => {
   await renderApp({
@@ -78,6 +79,27 @@ it('returns to today from another day', async () => {
   await pressControl('Back to today');
 
   expect(screen.getByText('Today, May 12')).toBeOnTheScreen();
+});
+
+it('returns to today when it is resumed for a later prayer', async () => {
+  await renderApp({prepare: seedOnboardedUser});
+  await pressControl('Previous day');
+
+  await resumeApp('2027-05-12T17:30:00-04:00');
+
+  expect(screen.getByText('Today, May 12')).toBeOnTheScreen();
+});
+
+it("says so when Sweden's timetable puts Maghrib before sunset", async () => {
+  await renderApp({
+    now: '2027-06-21T12:00+02:00',
+    prepare: services =>
+      seedOnboardedUser(services, {...UMEA, name: 'Umeå', arabicName: null}),
+  });
+
+  await pressControl(/Estimated times/);
+
+  expect(screen.getByText(/Maghrib comes before sunset/)).toBeOnTheScreen();
 });
 
 it('explains estimated times on tap', async () => {

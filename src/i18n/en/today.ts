@@ -28,6 +28,8 @@ export const today = {
     title: 'Why these are estimates',
     nightLimit:
       'At this time of year twilight here lasts most of the night, so your calculation method limits Fajr and Isha to a share of it. Check local guidance.',
+    dayLimit:
+      'Your calculation method keeps both day and night at least five hours long. In midsummer its Maghrib comes before sunset. Check local guidance.',
     persistentTwilight:
       'At this time of year the sky here never gets dark enough to mark Fajr and Isha, so they are set from a share of the night. Check local guidance.',
     nearestLatitude:

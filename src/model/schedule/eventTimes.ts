@@ -36,9 +36,7 @@ function resolveHorizon(
     parameters.highLatitudeRule === 'diyanet'
       ? limitDiyanetHorizon(day.path, direction)
       : actual;
-  return minutes === actual
-    ? {minutes}
-    : {minutes, estimateReason: 'nightLimit'};
+  return minutes === actual ? {minutes} : {minutes, estimateReason: 'dayLimit'};
 }
 
 /** A Maghrib angle that is not reached before an estimated Isha takes its share of that twilight. */

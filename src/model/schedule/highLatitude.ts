@@ -13,10 +13,11 @@ import {RISING, SETTING} from './sunPath';
 /**
  * - `persistentTwilight`: the sun does not reach the method's angle that night.
  * - `nightLimit`: the event occurs, but the high-latitude rule limits how early or late it is.
+ * - `dayLimit`: the method's limit on the day's length moves sunrise or Maghrib.
  * - `nearestLatitude`: the sun does not clearly rise or set that day.
  */
 export type EstimateReason =
-  'persistentTwilight' | 'nightLimit' | 'nearestLatitude';
+  'persistentTwilight' | 'nightLimit' | 'dayLimit' | 'nearestLatitude';
 
 export interface EventTime {
   minutes: DayMinutes;

@@ -11,6 +11,7 @@ interface EstimateNoticeProps {
 /** The broadest reason first. */
 const REASONS = [
   'nearestLatitude',
+  'dayLimit',
   'persistentTwilight',
   'nightLimit',
 ] as const;

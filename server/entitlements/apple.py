@@ -8,6 +8,7 @@ from appstoreserverlibrary.models.Environment import Environment
 from appstoreserverlibrary.models.LastTransactionsItem import LastTransactionsItem
 from appstoreserverlibrary.models.Status import Status
 from appstoreserverlibrary.signed_data_verifier import SignedDataVerifier, VerificationException
+from cryptography.x509 import load_der_x509_certificate
 from django.conf import settings
 
 from entitlements.verifier import StoreUnavailableError, Subscription, require_settings
@@ -49,7 +50,7 @@ class EnvironmentClient:
 
     def __init__(self, environment: Environment) -> None:
         self._signature_verifier = SignedDataVerifier(
-            [Path(path).read_bytes() for path in settings.APPLE_ROOT_CERTIFICATE_PATHS],
+            [_read_root_certificate(path) for path in settings.APPLE_ROOT_CERTIFICATE_PATHS],
             # Online checks validate the chain as of now, and would refuse a subscriber whose
             # receipt outlived its signing certificate. Offline checks use the signing date.
             enable_online_checks=False,
@@ -103,3 +104,13 @@ class EnvironmentClient:
             raise StoreUnavailableError("status response lacks productId or an expiry date")
         expires_at = datetime.fromtimestamp(expiry_milliseconds / 1000, UTC)
         return Subscription(transaction.productId, expires_at)
+
+
+def _read_root_certificate(path: str) -> bytes:
+    """Validate the file here, because the library reports a bad root as an invalid receipt."""
+    certificate = Path(path).read_bytes()
+    try:
+        load_der_x509_certificate(certificate)
+    except ValueError as error:
+        raise StoreUnavailableError(f"{path} is not a DER certificate") from error
+    return certificate

@@ -1,3 +1,4 @@
+import ssl
 import threading
 from urllib.parse import urlsplit
 
@@ -135,3 +136,10 @@ def test_returns_503_without_an_api_key(check_receipt, settings):
     settings.APPLE_KEY_ID = ""
 
     assert check_receipt("ios", signer.sign_claims()).status_code == 503
+
+
+def test_returns_503_when_a_root_certificate_is_not_der(check_receipt, tmp_path, caplog):
+    (tmp_path / "root.cer").write_text(ssl.DER_cert_to_PEM_cert(signer.chain[-1]))
+
+    assert check_receipt("ios", signer.sign_claims()).status_code == 503
+    assert "root.cer is not a DER certificate" in caplog.text

@@ -19,11 +19,16 @@ def build_database_settings(database_url: str) -> dict[str, dict[str, object]]:
             "characters in PASSWORD percent-encoded."
         )
     database = environ.Env.db_url_config(database_url)
+    timeouts = {
+        "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+        # 0 is unlimited, which migrations and dataset loads need.
+        "read_timeout": environ.Env().int("DATABASE_READ_TIMEOUT_SECONDS", default=0),
+    }
     return {
         "default": {
             **database,
             "CONN_MAX_AGE": CONNECTION_MAX_AGE_SECONDS,
             "CONN_HEALTH_CHECKS": True,
-            "OPTIONS": {"connect_timeout": CONNECT_TIMEOUT_SECONDS, **database.get("OPTIONS", {})},
+            "OPTIONS": timeouts | database.get("OPTIONS", {}),
         }
     }

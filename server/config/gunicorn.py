@@ -13,6 +13,8 @@ preload_app = True
 control_socket_disable = True
 # Longer than a load balancer's usual 60 s idle timeout, so that the balancer closes first.
 keepalive = 75
+# A stalled database would otherwise hold every thread, and block receipt checks too.
+raw_env = ["DATABASE_READ_TIMEOUT_SECONDS=3"]
 
 logconfig_dict = LOGGING
 # Method, path, status and milliseconds: no client address, query string or header.

@@ -4,7 +4,7 @@ import os
 import socket
 import subprocess
 import sys
-from contextlib import contextmanager
+from contextlib import closing, contextmanager
 from pathlib import Path
 from urllib.parse import quote, urlsplit
 
@@ -130,6 +130,14 @@ def test_returns_json_503_during_a_database_outage(closed_port):
 
     errors = {(response.status_code, response.json()["code"]) for response in responses}
     assert errors == {(503, "database_unavailable")}
+
+
+def test_returns_json_503_when_the_database_stops_replying(server_url):
+    with closing(connection.copy()) as locking_connection:
+        locking_connection.cursor().execute("LOCK TABLES core_dataset WRITE")
+        response = send_request(f"{server_url}/health")
+
+    assert (response.status_code, response.json()["code"]) == (503, "database_unavailable")
 
 
 def test_logs_requests_without_their_values(server_variables, tmp_path):

@@ -3,10 +3,9 @@
 from collections.abc import Iterable, Iterator
 from contextlib import contextmanager
 from itertools import islice
-from operator import attrgetter
 from typing import TypeVar
 
-from django.db import connection, models, transaction
+from django.db import models, transaction
 from tqdm import tqdm
 
 from core.models import Dataset
@@ -30,24 +29,13 @@ def replace_dataset(name: Dataset.Name, checksum: str) -> Iterator[None]:
 
 
 def insert_rows(model: type[ModelT], rows: Iterable[ModelT], *, show_progress: bool) -> int:
-    """Insert `rows`, whose fields hold only text, numbers and booleans, and return their count.
-
-    `bulk_create` prepares each value in Python, which triples the time of a full load.
-    """
-    fields = model._meta.fields
-    quote_name = connection.ops.quote_name
-    statement = "INSERT INTO {table} ({columns}) VALUES ({placeholders})".format(
-        table=quote_name(model._meta.db_table),
-        columns=", ".join(quote_name(field.column) for field in fields),
-        placeholders=", ".join(["%s"] * len(fields)),
-    )
-    values = map(attrgetter(*(field.attname for field in fields)), rows)
-    row_count = 0
+    """Insert `rows` and return their count. Only one batch is in memory at a time."""
     description = f"Loading {model._meta.verbose_name_plural}"
-    progress = tqdm(desc=description, unit=" rows", mininterval=1, disable=not show_progress)
-    with progress, connection.cursor() as cursor:
-        while batch := list(islice(values, BATCH_ROW_COUNT)):
-            cursor.executemany(statement, batch)
-            row_count += len(batch)
-            progress.update(len(batch))
+    row_count = 0
+    with tqdm(
+        rows, description, unit=" rows", mininterval=1, disable=not show_progress
+    ) as progress:
+        remaining_rows = iter(progress)
+        while batch := list(islice(remaining_rows, BATCH_ROW_COUNT)):
+            row_count += len(model._default_manager.bulk_create(batch))
     return row_count

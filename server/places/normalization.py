@@ -19,6 +19,8 @@ WORD_PATTERN = re.compile(r"[^\W_]+")
 ARABIC_SCRIPT_PATTERN = re.compile("[\u0621-\u064a\u0671-\u06d3]")
 ARABIC_ALPHABET_PATTERN = re.compile("[\u0621-\u063a\u0641-\u064a][\u0621-\u063a\u0641-\u064a -]*")
 ARABIC_DECORATION_PATTERN = re.compile("[\u0640\u064b-\u0652\u0670\u200e\u200f]|[،,(].*")
+# Outside the suffix آباد, a madda mostly marks a Persian or machine transliteration.
+STANDARD_SPELLING_PATTERN = re.compile("[أإة]|آباد")
 
 
 def split_words(text: str) -> list[str]:
@@ -52,4 +54,4 @@ def strip_arabic_decoration(text: str) -> str:
 
 def rate_arabic_spelling(text: str) -> tuple[bool, int]:
     """Return a sort key that is highest for standard orthography: القاهرة over القاهره."""
-    return is_arabic_alphabet(text), sum(letter in "أإآة" for letter in text)
+    return is_arabic_alphabet(text), len(STANDARD_SPELLING_PATTERN.findall(text))

@@ -23,6 +23,7 @@ def build_city(city_id, population, offset_km):
         pytest.param("MA", "رباط", ["رباط", "الرباط"], "الرباط", id="missing article"),
         pytest.param("AE", "إمارة الشارقة", ["الشارقة"], "الشارقة", id="administrative title"),
         pytest.param("SA", "Abhā", ["ابها", "أبها"], "أبها", id="romanized entry"),
+        pytest.param("CA", "أوتاوا", ["اوتآوآ"], "أوتاوا", id="machine transliteration"),
         pytest.param("US", "", ["دنور"], "", id="alternate of unknown language"),
         pytest.param("FR", "ليون", ["باريس"], "", id="unconfirmed entry"),
     ],

@@ -2,6 +2,7 @@
 
 import re
 from pathlib import Path
+from typing import TypeVar
 
 from babel.languages import get_official_languages
 from babel.messages.mofile import read_mo
@@ -17,6 +18,7 @@ from places.normalization import (
 
 # Names by GeoNames city id or region code.
 Catalog = dict[str, str]
+HintT = TypeVar("HintT")
 
 # "City of", "Emirate of", "Governorate of", "Province of".
 ARABIC_TITLE_PATTERN = re.compile("^(مدينة|إمارة|محافظة|ولاية) ")
@@ -58,19 +60,15 @@ def build_city_names(
     cities: list[City], english_catalog: Catalog, arabic_catalog: Catalog
 ) -> dict[int, CityNames]:
     """Return names by GeoNames id. `cities` is in descending order of population."""
-    aliases = _assign_aliases(cities)
-    corrections = {
-        (country_code, name): arabic_name
-        for country_code, arabic_names in load_search_hints().arabic_names.items()
-        for name, arabic_name in arabic_names.items()
-    }
+    aliases = resolve_city_hints(cities, load_search_hints().city_aliases)
+    corrections = resolve_city_hints(cities, load_search_hints().arabic_names)
     names = {}
     for city in cities:
         city_id = city["geonameid"]
         candidates = [english_catalog.get(str(city_id), city["name"]), *aliases.get(city_id, [])]
         latin_names = {build_search_key(name): name for name in candidates}
         latin_names.pop(build_search_key(city["name"]), None)
-        correction = corrections.pop((city["countrycode"], city["name"]), "")
+        correction = corrections.get(city_id)
         names[city_id] = CityNames(
             arabic=correction or select_arabic_name(city, arabic_catalog.get(str(city_id), "")),
             latin=tuple(name for key, name in latin_names.items() if key.isascii()),
@@ -78,13 +76,14 @@ def build_city_names(
     return names
 
 
-def _assign_aliases(cities: list[City]) -> dict[int, list[str]]:
-    aliases_by_city: dict[int, list[str]] = {}
-    for country_code, aliases in load_search_hints().city_aliases.items():
-        country_cities = [city for city in cities if city["countrycode"] == country_code]
-        for alias in aliases:
-            city = next((city for city in country_cities if alias in city["alternatenames"]), None)
-            if city is None:
-                raise ValueError(f"No city in {country_code} has the alternate name {alias!r}.")
-            aliases_by_city.setdefault(city["geonameid"], []).append(alias)
-    return aliases_by_city
+def resolve_city_hints(cities: list[City], hints: dict[str, dict[str, HintT]]) -> dict[int, HintT]:
+    """Rekey `hints` from country code and name to the GeoNames id of the first such city."""
+    city_ids = {(city["countrycode"], city["name"]): city["geonameid"] for city in reversed(cities)}
+    try:
+        return {
+            city_ids[country_code, name]: hint
+            for country_code, country_hints in hints.items()
+            for name, hint in country_hints.items()
+        }
+    except KeyError as error:
+        raise ValueError(f"search_hints.toml names an unknown city: {error}.") from error

@@ -1,9 +1,18 @@
+import json
+
 import pytest
 
 from places.generation.districts import remove_districts
-from places.generation.names import select_arabic_name
+from places.generation.names import resolve_city_hints, select_arabic_name
+from places.management.commands.generate_place_data import PHONE_DATA_DIRECTORY
 
 KM_PER_DEGREE = 111.2
+
+
+@pytest.fixture(scope="module")
+def bundled_arabic_names():
+    rows = json.loads((PHONE_DATA_DIRECTORY / "cities.json").read_bytes())
+    return {(country_code, name): arabic_name for name, arabic_name, country_code, *_ in rows}
 
 
 def build_city(city_id, population, offset_km):
@@ -47,3 +56,16 @@ def test_removes_the_districts_of_a_larger_city(offset_km, catalog_ids, expected
     cities = [build_city(1, 9_000_000, 0), build_city(2, 200_000, offset_km)]
 
     assert [city["geonameid"] for city in remove_districts(cities, catalog_ids)] == expected_ids
+
+
+def test_rejects_a_hint_for_an_unknown_city():
+    with pytest.raises(ValueError, match="Otawa"):
+        resolve_city_hints([], {"CA": {"Otawa": "أوتاوا"}})
+
+
+@pytest.mark.parametrize(
+    ("city", "expected_name"),
+    [(("CA", "Ottawa"), "أوتاوا"), (("CA", "Montréal"), "مونتريال"), (("KZ", "Astana"), "أستانا")],
+)
+def test_bundles_the_current_arabic_name(bundled_arabic_names, city, expected_name):
+    assert bundled_arabic_names[city] == expected_name

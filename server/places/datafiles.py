@@ -35,6 +35,7 @@ class SearchHints(NamedTuple):
     arabic_names: dict[str, dict[str, str]]
     arabic_region_names: dict[str, str]
     area_aliases: dict[str, list[str]]
+    districts: dict[str, list[str]]
 
 
 def load_cities() -> list[City]:

@@ -69,3 +69,12 @@ def test_rejects_a_hint_for_an_unknown_city():
 )
 def test_bundles_the_current_arabic_name(bundled_arabic_names, city, expected_name):
     assert bundled_arabic_names[city] == expected_name
+
+
+@pytest.mark.parametrize("city", [("KW", "Kuwait City"), ("BN", "Bandar Seri Begawan")])
+def test_bundles_a_small_capital(bundled_arabic_names, city):
+    assert city in bundled_arabic_names
+
+
+def test_omits_a_district_that_would_displace_its_city(bundled_arabic_names):
+    assert ("SA", "Sulţānah") not in bundled_arabic_names

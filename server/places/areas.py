@@ -7,7 +7,8 @@ from typing import NamedTuple
 
 from places.countries import load_country_names
 from places.datafiles import load_region_names, load_search_hints
-from places.normalization import build_search_key
+from places.normalization import split_words
+from places.vocabulary import remove_optional_words
 
 LAST_CODE_POINT = "\U0010ffff"
 
@@ -28,11 +29,22 @@ def match_areas(key: str) -> AreaMatch:
     )
 
 
+def list_area_keys(name: str) -> list[str]:
+    """Return the search keys of `name` in full and in short: "Al-Qassim Region" and "Qassim"."""
+    words = split_words(name)
+    return ["".join(words), "".join(remove_optional_words(words))]
+
+
 @cache
 def _build_area_index() -> list[tuple[str, str]]:
     """Return sorted (search key, area code) pairs."""
     return sorted(
-        {(build_search_key(name), code) for code, names in _list_area_names() for name in names}
+        {
+            (key, code)
+            for code, names in _list_area_names()
+            for name in names
+            for key in list_area_keys(name)
+        }
     )
 
 

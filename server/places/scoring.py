@@ -13,8 +13,10 @@ PARTIAL_QUALIFIER_PENALTY = 150
 OMITTED_ARTICLE_PENALTY = 40
 # "Saigon" for Ho Chi Minh City.
 SECOND_NAME_PENALTY = 50
-# "Qatar" lists the largest cities of that country.
+# "Qatar" lists the main cities of that country.
 COUNTRY_NAME_PENALTY = 100
+# "Victoria" is the city in Canada before Melbourne.
+REGION_NAME_PENALTY = 180
 # GeoNames' alternates include historical names and every language's exonyms.
 ALTERNATE_NAME_PENALTY = 180
 # "York" is York before New York.

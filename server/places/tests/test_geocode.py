@@ -46,7 +46,6 @@ def test_returns_the_best_match_with_seven_alternatives(client):
         ("ft worth", "Fort Worth", "America/Chicago"),
         ("wien", "Vienna", "Europe/Vienna"),
         ("Москва", "Moscow", "Europe/Moscow"),
-        ("qatar", "Doha", "Asia/Qatar"),
     ],
 )
 def test_finds_a_city_however_it_is_spelled(list_matches, query, expected_name, expected_zone):
@@ -81,6 +80,8 @@ def test_ranks_the_likeliest_place_first(list_matches, query, expected_name):
         ("Valencia, CA", "California"),
         ("springfield il usa", "Illinois"),
         ("Bradford, West Yorkshire, UK", "England"),
+        ("Tripoli Liban", "North Lebanon"),
+        ("Aurangabad UP", "Uttar Pradesh"),
     ],
 )
 def test_restricts_the_search_to_a_named_area(list_matches, query, expected_region):
@@ -121,6 +122,22 @@ def test_finds_an_airport(list_matches, query, expected_code, expected_city):
     best = list_matches(query)[0]
 
     assert (best["kind"], best["code"], best["city"]) == ("airport", expected_code, expected_city)
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_name"),
+    [
+        ("qatar", "Doha"),
+        ("Kuwait", "Kuwait City"),
+        ("البحرين", "المنامة"),
+        ("Texas", "Houston"),
+        ("New Jersey", "Newark"),
+        ("Qassim", "Buraydah"),
+        ("القصيم", "بريدة"),
+    ],
+)
+def test_answers_an_area_with_its_main_city(list_matches, query, expected_name):
+    assert list_matches(query)[0]["name"] == expected_name
 
 
 def test_lists_an_outranked_airport_code_second(list_matches):

@@ -31,6 +31,7 @@ class RegionNames(NamedTuple):
 
 class SearchHints(NamedTuple):
     hub_airports: list[str]
+    airport_aliases: dict[str, list[str]]
     city_aliases: dict[str, dict[str, list[str]]]
     arabic_names: dict[str, dict[str, str]]
     arabic_region_names: dict[str, str]

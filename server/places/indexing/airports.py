@@ -17,7 +17,7 @@ from places.datafiles import (
 )
 from places.indexing.terms import IndexEntry, ScoredName
 from places.models import Place
-from places.normalization import build_search_key, split_words
+from places.normalization import build_search_key, has_arabic_script, split_words
 
 MAX_CITY_DISTANCE_KM = 80
 INTERNATIONAL_PATTERN = re.compile(r"\b(International|Intl)\b")
@@ -80,15 +80,33 @@ class AirportIndexer:
         for name in (airport["name"], short_name, short_name.removesuffix("Airport")):
             yield ScoredName(name, score, inner_word_penalty=scoring.AIRPORT_INNER_WORD_PENALTY)
         yield ScoredName(f"{airport['iata']} Airport", score)
-        if airport["city"]:
-            yield ScoredName(airport["city"], score)
-            yield ScoredName(f"{airport['city']} Airport", score)
-            yield ScoredName(f"{airport['city']} {airport['iata']}", score)
         if not airport["name"].startswith(airport["city"]):
             yield ScoredName(f"{airport['city']} {airport['name']}", score)
-        if city and (arabic_name := self._city_names.get(city["geonameid"], CityNames()).arabic):
-            yield ScoredName(arabic_name, score, arabic_name)
-            yield ScoredName(f"مطار {arabic_name} الدولي", score, arabic_name)
+        city_name = city["name"] if city else airport["city"]
+        if city_name:
+            yield ScoredName(f"{city_name} {airport['iata']}", score)
+        if airport["iata"] in self._hub_codes:
+            proper_name = short_name.removesuffix("Airport").removeprefix(city_name).strip()
+            for name in filter(None, (airport["iata"], proper_name)):
+                yield ScoredName(f"{name} {city_name}", score)
+        yield from self._list_informal_names(airport, city, score)
+
+    def _list_informal_names(
+        self, airport: Airport, city: City | None, score: int
+    ) -> Iterator[ScoredName]:
+        """Yield the airport's aliases and its city's names, with and without "airport"."""
+        names = [airport["city"], *load_search_hints().airport_aliases.get(airport["iata"], [])]
+        arabic_city_name = ""
+        if city:
+            arabic_city_name, latin_names = self._city_names.get(city["geonameid"], CityNames())
+            names += [city["name"], arabic_city_name, *latin_names]
+        for name in filter(None, names):
+            if has_arabic_script(name):
+                yield ScoredName(name, score, arabic_city_name)
+                yield ScoredName(f"مطار {name} الدولي", score, arabic_city_name)
+            else:
+                yield ScoredName(name, score)
+                yield ScoredName(f"{name} Airport", score)
 
     def _get_size_penalty(self, airport: Airport) -> int:
         if airport["iata"] in self._hub_codes:

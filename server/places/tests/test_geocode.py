@@ -81,7 +81,7 @@ def test_ranks_the_likeliest_place_first(list_matches, query, expected_name):
         ("springfield il usa", "Illinois"),
         ("Bradford, West Yorkshire, UK", "England"),
         ("Tripoli Liban", "North Lebanon"),
-        ("Aurangabad UP", "Uttar Pradesh"),
+        ("Hamirpur UP", "Uttar Pradesh"),
     ],
 )
 def test_restricts_the_search_to_a_named_area(list_matches, query, expected_region):
@@ -116,6 +116,11 @@ def test_answers_arabic_with_the_matched_name(list_matches, query, expected_name
         ("ist", "IST", "Istanbul"),
         ("dubai airport", "DXB", "Dubai"),
         ("مطار جدة", "JED", "جدة"),
+        ("Delhi airport", "DEL", "Delhi"),
+        ("Bombay airport", "BOM", "Mumbai"),
+        ("Makkah airport", "JED", "Jeddah"),
+        ("Heathrow London", "LHR", "London"),
+        ("مطار الملك عبدالعزيز", "JED", "جدة"),
     ],
 )
 def test_finds_an_airport(list_matches, query, expected_code, expected_city):

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {ScrollView} from 'react-native';
-import {Box} from '../../components';
+import {Box, Divider} from '../../components';
 import {useIsNarrowLayout} from '../../theme';
 import {EstimateNotice} from './EstimateNotice';
 
@@ -33,7 +33,12 @@ export function PaneLayout({
         </Box>
         {isNarrow && footer}
       </ScrollView>
-      {!isNarrow && footer}
+      {!isNarrow && footer && (
+        <>
+          <Divider />
+          {footer}
+        </>
+      )}
     </>
   );
 }

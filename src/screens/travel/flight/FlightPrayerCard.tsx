@@ -16,6 +16,7 @@ import {
   type FlightPlan,
   getCabinDirection,
 } from '../../../model/travel/flightPlan';
+import {useIsNarrowLayout} from '../../../theme';
 import {PRAYER_ICONS} from '../../shared/prayerIcons';
 import {QiblaIndicator} from './QiblaIndicator';
 import {useJoinPair} from './useJoinPair';
@@ -91,28 +92,32 @@ function PrayerHeading({
 }: Pick<FlightPrayerCardProps, 'occurrence'>): ReactNode {
   const {t} = useTranslation();
   const formatter = useFormatter();
+  const isStacked = useIsNarrowLayout();
   return (
     <Row gap="md">
       <IconTile icon={PRAYER_ICONS[prayer]} />
       <Box flex={1}>
-        <Row flexWrap="wrap" justifyContent="space-between" columnGap="sm">
+        <Box
+          flexDirection={isStacked ? 'column' : 'row'}
+          justifyContent="space-between"
+          columnGap="sm">
           <Text variant="label">{formatter.formatPrayerName(prayer)}</Text>
           <Text variant="strong">
             {t('travel.flight.elapsed', {
               duration: formatter.formatDuration(minutesAfterTakeoff),
             })}
           </Text>
-        </Row>
+        </Box>
         {/* Reversed, so that a screen reader says "after take-off" after the duration. */}
         <Box
-          flexDirection="row-reverse"
+          flexDirection={isStacked ? 'column' : 'row-reverse'}
           justifyContent="space-between"
-          gap="sm">
-          <Text variant="caption" color="textMuted" align="end">
+          columnGap="sm">
+          <Text variant="caption" color="textMuted">
             {t('travel.flight.afterTakeoff')}
           </Text>
           {relativeQiblaAngle !== null && (
-            <Box flex={1} minWidth="45%">
+            <Box flex={isStacked ? undefined : 1}>
               <Text variant="caption" color="textMuted">
                 {t(
                   `travel.flight.qibla.${getCabinDirection(relativeQiblaAngle)}`,

@@ -20,7 +20,7 @@ interface MosqueMapProps {
 }
 
 const MIN_HEIGHT_POINTS = 200;
-/** The height of everything else on the screen, which the map leaves in view. */
+/** The height of everything else on the screen, which stays in view because the map captures drags. */
 const RESERVED_HEIGHT_POINTS = 420;
 const ILLUSTRATION_ASPECT_RATIO = 1.7;
 
@@ -29,9 +29,10 @@ export function MosqueMap({coordinates, name}: MosqueMapProps): ReactNode {
   const {t} = useTranslation();
   const {colors, isDark} = useTheme();
   const {MapView, status, markLoaded, retryLoading} = useMapLoading();
+  const {height: windowHeight, fontScale} = useWindowDimensions();
   const height = Math.max(
     MIN_HEIGHT_POINTS,
-    useWindowDimensions().height - RESERVED_HEIGHT_POINTS,
+    windowHeight - RESERVED_HEIGHT_POINTS * Math.max(1, fontScale),
   );
 
   if (MapView === null || status === 'failed') {

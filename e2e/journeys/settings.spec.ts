@@ -8,7 +8,14 @@ test('Match my mosque from the keyboard changes the method and the madhab', asyn
   await page.getByRole('button', {name: /^Match my mosque/}).click();
   await page.getByRole('textbox', {name: 'Fajr'}).click();
   await expectNoSeriousAxeViolations(page);
-  for (const text of ['356', '1.15', '6:22', '20:35', '10:34 pm']) {
+  for (const [name, text] of Object.entries({
+    Fajr: '356',
+    Dhuhr: '1.15',
+    Asr: '6:22',
+    Maghrib: '20:35',
+    Isha: '10:34 pm',
+  })) {
+    await expect(page.getByRole('textbox', {name})).toBeFocused();
     await page.keyboard.insertText(text);
     await page.keyboard.press('Enter');
   }

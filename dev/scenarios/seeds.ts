@@ -7,8 +7,8 @@ import {
   getLocationFields,
 } from '../../src/model/settings/settings';
 import {saveEntitlement} from '../../src/services/db/queries/entitlement';
-import {saveIqamaOffset} from '../../src/services/db/queries/iqamaOffsets';
 import {insertRows} from '../../src/services/db/queries/insertRows';
+import {saveIqamaOffset} from '../../src/services/db/queries/iqamaOffsets';
 import {prayerLogs} from '../../src/services/db/schema';
 import {saveSettings} from '../../src/services/settings/saveSettings';
 import type {FakeServices} from '../../test/fakes/createFakeServices';

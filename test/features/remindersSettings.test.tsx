@@ -85,15 +85,13 @@ it('offers exact-alarm access when the only reminder is a reading block', async 
         checkInEnabled: false,
       });
       await services.database.write(connection =>
-        connection
-          .insert(readingBlocks)
-          .values({
-            id: 'a',
-            time: '21:00',
-            durationMin: 30,
-            days: [1],
-            hijriYear: 1449,
-          }),
+        connection.insert(readingBlocks).values({
+          id: 'a',
+          time: '21:00',
+          durationMin: 30,
+          days: [1],
+          hijriYear: 1449,
+        }),
       );
     },
   });

@@ -1,6 +1,6 @@
-import {XMLParser} from 'fast-xml-parser';
 import {readdirSync, readFileSync} from 'node:fs';
 import path from 'node:path';
+import {XMLParser} from 'fast-xml-parser';
 
 export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 export const MAIN_DIRECTORY = path.join(ROOT_DIRECTORY, 'android/app/src/main');

@@ -1,7 +1,7 @@
 /** @jest-environment node */
-import {XMLValidator} from 'fast-xml-parser';
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
+import {XMLValidator} from 'fast-xml-parser';
 
 import {
   findCaptures,

@@ -53,7 +53,7 @@ export function PaywallScreen(): ReactNode {
       backgroundColor="background"
       style={{paddingBottom: insets.bottom}}>
       <PaywallHeader />
-      <ScrollView>
+      <ScrollView keyboardShouldPersistTaps="handled">
         <Box gap="md" paddingHorizontal="lg" paddingVertical="sm">
           <Box paddingHorizontal="xs">
             <BenefitList />

@@ -50,7 +50,10 @@ export function MonthTable({
       overflow="hidden">
       <ColumnHeadings />
       <Divider />
-      <ScrollView ref={scrollViewRef} tabIndex={0}>
+      <ScrollView
+        ref={scrollViewRef}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled">
         <Box padding="xs">
           {days.map((day, index) => (
             <Box

@@ -120,8 +120,9 @@ export function calculateEventTimes(
   }
 
   function resolveAngle(prayer: TwilightPrayer, angle: number): EventTime {
-    if (isPolar) {
-      // Dawn and dusk still occur during most of the polar night.
+    // The sun still reaches `angle` during most of the polar night. Seasonal twilight is
+    // measured from sunrise and sunset instead, so it follows the nearest latitude.
+    if (isPolar && !method.hasSeasonalTwilight) {
       const {minutes, isReached} = findCrossing(
         localPath,
         -angle,

@@ -12,6 +12,7 @@ import {
 } from '../../../test/schedule/locations';
 import {calculateReferenceSun} from '../../../test/schedule/referenceSun';
 import {countMinutesBetween} from '../calendar/duration';
+import {listDates} from '../calendar/localDate';
 import {
   calculateDaySchedule,
   isHighLatitudeRuleRelevant,
@@ -153,6 +154,23 @@ describe('the Moonsighting method', () => {
       }
     },
   );
+
+  it('moves Fajr and Isha by at most 15 minutes a day into and out of the polar night', () => {
+    const schedules = listDates('2027-11-01', 100).map(date =>
+      calculateSchedule(date, TROMSO, {method: 'Moonsighting'}),
+    );
+    const dailyChanges = schedules
+      .slice(1)
+      .flatMap(({times}, index) =>
+        (['fajr', 'isha'] as const).map(prayer =>
+          Math.abs(
+            countMinutesBetween(schedules[index].times[prayer], times[prayer]) -
+              1440,
+          ),
+        ),
+      );
+    expect(Math.max(...dailyChanges)).toBeLessThanOrEqual(15);
+  });
 });
 
 describe("Diyanet's rule", () => {

@@ -29,3 +29,14 @@ it('puts the sun at the middle of its arc at solar noon', () => {
     getSkyState(new Date('2027-05-12T13:14-04:00'), settings).arcFraction,
   ).toBeCloseTo(0.5);
 });
+
+it('starts the morning at a sunrise that precedes midnight', () => {
+  const vorkuta = {latitude: 67.5, longitude: 64.05, timeZone: 'Europe/Moscow'};
+
+  expect(
+    getSkyState(new Date('2027-06-21T23:50+03:00'), {
+      ...settings,
+      location: vorkuta,
+    }),
+  ).toEqual({phase: 'morning', arcFraction: expect.closeTo(0.02)});
+});

@@ -1,6 +1,9 @@
 import {addDays} from '../calendar/localDate';
-import {getLocalDate} from '../calendar/timeZone';
-import {calculateDaySchedule, type CalculationSettings} from '../schedule';
+import {
+  calculateDaySchedule,
+  type CalculationSettings,
+  findCurrentPrayer,
+} from '../schedule';
 
 type SkyPhase = 'dawn' | 'morning' | 'midday' | 'afternoon' | 'dusk' | 'night';
 
@@ -18,10 +21,9 @@ export function getSkyState(
   now: Date,
   settings: CalculationSettings,
 ): SkyState {
-  const today = getLocalDate(now, settings.location.timeZone);
-  const hasSunRisen =
-    now >= calculateDaySchedule(today, settings).times.sunrise;
-  const lastSunriseDate = hasSunRisen ? today : addDays(today, -1);
+  const {date} = findCurrentPrayer(now, settings);
+  const hasSunRisen = now >= calculateDaySchedule(date, settings).times.sunrise;
+  const lastSunriseDate = hasSunRisen ? date : addDays(date, -1);
   const {times} = calculateDaySchedule(lastSunriseDate, settings);
   const {times: nextTimes} = calculateDaySchedule(
     addDays(lastSunriseDate, 1),

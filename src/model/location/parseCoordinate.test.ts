@@ -14,12 +14,21 @@ it.each([
   expect(parseCoordinate(text, axis)).toBeCloseTo(expected);
 });
 
-it.each(['', '91', '43.65 W', '-43 N', '43 75', '43.65 12.5', 'Toronto'])(
-  'rejects "%s" as a latitude',
-  text => {
-    expect(parseCoordinate(text, 'latitude')).toBeNull();
-  },
-);
+it.each([
+  '',
+  '91',
+  '43.65 W',
+  '-43 N',
+  '43 75',
+  '43.65 12.5',
+  '21. 42',
+  '21, 42',
+  '21 .42',
+  '43 39.5 10',
+  'Toronto',
+])('rejects "%s" as a latitude', text => {
+  expect(parseCoordinate(text, 'latitude')).toBeNull();
+});
 
 it('returns null or a latitude in range for any text', async () => {
   await fc.assert(
@@ -37,11 +46,26 @@ it.each([
   '43.65,-79.38',
   '43,65, -79,38',
   '43.65° N, 79.38° W',
+  '(43.65, -79.38)',
+  '43.65 -79.38',
+  '43.65N 79.38W',
+  'N 43.65, W 79.38',
 ])('parses the pair "%s"', text => {
   expect(parseCoordinatePair(text)).toEqual({
     latitude: 43.65,
     longitude: -79.38,
   });
+});
+
+it('parses a pair in degrees, minutes and seconds with no comma', () => {
+  expect(parseCoordinatePair(`43°39'11.5"N 79°22'59.5"W`)).toEqual({
+    latitude: expect.closeTo(43.6532, 4),
+    longitude: expect.closeTo(-79.3832, 4),
+  });
+});
+
+it('does not read degrees and minutes as a pair', () => {
+  expect(parseCoordinatePair('43 39.5')).toBeNull();
 });
 
 it('does not read a decimal comma as a pair', () => {

@@ -14,24 +14,26 @@ const AXES = {
   },
 };
 
+const UNIT_SEPARATOR = /[\s°º'"′″’”]+/;
+/** Only the last part has a fraction, so "21. 42" is not read as 21°42′. */
+const SEXAGESIMAL_PATTERN = /^(\d+ ){1,2}\d+([.,]\d+)?$/;
+/** The space after a latitude that ends in its hemisphere or in a fraction. */
+const PAIR_SPACE_PATTERN = /(\d\W*[ns]|\.\d+°?)\s+(?=[+-]?\d)/i;
+
 /** Parses unsigned degrees, with optional minutes and seconds. */
 function parseMagnitude(text: string): number | null {
-  const parts = text
-    .split(/[\s°º'"′″’”]+/)
-    .filter(Boolean)
-    .map(parseDecimal);
-  const [degrees = null, minutes = 0, seconds = 0] = parts;
+  const parts = text.split(UNIT_SEPARATOR).filter(Boolean);
+  const [degrees = null, minutes = 0, seconds = 0] = parts.map(parseDecimal);
   if (
     degrees === null ||
     minutes === null ||
     seconds === null ||
-    parts.length > 3 ||
     /[+-]/.test(text)
   ) {
     return null;
   }
   const hasValidSubdivisions =
-    Number.isInteger(degrees) && minutes < 60 && seconds < 60;
+    SEXAGESIMAL_PATTERN.test(parts.join(' ')) && minutes < 60 && seconds < 60;
   return parts.length === 1 || hasValidSubdivisions
     ? degrees + minutes / 60 + seconds / 3600
     : null;
@@ -65,7 +67,9 @@ export function parseCoordinate(
 
 /** Parses "latitude, longitude" as maps apps copy it. A decimal comma is not a separator. */
 export function parseCoordinatePair(text: string): Coordinates | null {
-  const asciiText = normalizeNumericText(text);
+  const asciiText = normalizeNumericText(text)
+    .replace(/^\((.*)\)$/, '$1')
+    .replace(PAIR_SPACE_PATTERN, '$1;');
   const [latitudeText = '', longitudeText = '', ...rest] = asciiText.split(
     asciiText.includes('.') ? /[,;]/ : /, |;/,
   );

@@ -1,4 +1,4 @@
-import {normalizeDegrees} from '../geo/angle';
+import {getSector, normalizeDegrees} from '../geo/angle';
 import type {Coordinates} from '../geo/coordinates';
 import {calculateKaabaDistanceKm, calculateQiblaBearing} from './bearing';
 import {calculateDeclination} from './declination';
@@ -52,7 +52,5 @@ export function roundBearing(degrees: number): number {
 }
 
 export function getCompassPoint(bearingDegrees: number): CompassPoint {
-  const index = Math.round((bearingDegrees / 360) * COMPASS_POINTS.length);
-  // A bearing just below 360° rounds to the index after the last.
-  return COMPASS_POINTS[index] ?? 'n';
+  return getSector(COMPASS_POINTS, bearingDegrees);
 }

@@ -1,4 +1,5 @@
 import {isDatePaused, type TrackingPause} from '../progress/trackingPause';
+import {countFasts} from '../ramadan/ledger';
 import type {MissedFast} from '../ramadan/missedFast';
 import type {ExportFile} from './exportFile';
 import type {RecordLists} from './records';
@@ -41,10 +42,6 @@ function clearUsedMakeUpDates(
     usedDates.add(madeUpOn);
     return {...fast, madeUpOn};
   });
-}
-
-function countMadeUpFasts(fasts: readonly MissedFast[]): number {
-  return fasts.filter(fast => fast.madeUpOn !== null).length;
 }
 
 function listNewPauses(file: ExportFile, local: RecordLists): TrackingPause[] {
@@ -96,6 +93,6 @@ export function planImport(file: ExportFile, local: RecordLists): ImportPlan {
       ),
     },
     makeUpConflictCount:
-      countMadeUpFasts(newFasts) - countMadeUpFasts(missedFasts),
+      countFasts(newFasts).madeUpCount - countFasts(missedFasts).madeUpCount,
   };
 }

@@ -19,7 +19,7 @@ export {
   type MethodParameters,
   type ScheduleEvent,
 } from './methods';
-export {MosqueTimesError, type MosqueTimesErrorReason} from './mosqueTimes';
+export {MosqueTimesError} from './mosqueTimes';
 export {
   findCurrentPrayer,
   findNextPrayer,

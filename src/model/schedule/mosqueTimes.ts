@@ -10,8 +10,7 @@ import {mapPrayers, PRAYERS, type Prayer} from './prayer';
  * - `outOfOrder`: not later than the preceding prayer.
  * - `implausible`: no plausible setting gives the time, as with an iqama time.
  */
-export type MosqueTimesErrorReason =
-  'invalidTime' | 'outOfOrder' | 'implausible';
+type MosqueTimesErrorReason = 'invalidTime' | 'outOfOrder' | 'implausible';
 
 export class MosqueTimesError extends Error {
   readonly reason: MosqueTimesErrorReason;

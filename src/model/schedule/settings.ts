@@ -32,7 +32,7 @@ export interface CalculationSettings {
   adjustedRamadans?: readonly RamadanPeriod[];
 }
 
-export function isCustomAngle(angle: number): boolean {
+function isCustomAngle(angle: number): boolean {
   return angle >= MIN_CUSTOM_ANGLE && angle <= MAX_CUSTOM_ANGLE;
 }
 

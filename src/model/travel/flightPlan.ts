@@ -3,7 +3,7 @@ import {addMinutes, countMinutesBetween} from '../calendar/duration';
 import {addDays, type LocalDate} from '../calendar/localDate';
 import {createInstant} from '../calendar/timeZone';
 import type {Flight} from '../flight';
-import {normalizeDegrees} from '../geo/angle';
+import {getSector} from '../geo/angle';
 import type {NamedLocation} from '../location/namedLocation';
 
 export interface FlightEndpoint {
@@ -83,9 +83,5 @@ export function getDepartureDateLimits(today: LocalDate): {
 
 /** `relativeAngle` is in degrees clockwise from the aircraft's nose. */
 export function getCabinDirection(relativeAngle: number): CabinDirection {
-  const sectorCount = CABIN_DIRECTIONS.length;
-  const index = Math.round(
-    (normalizeDegrees(relativeAngle) / 360) * sectorCount,
-  );
-  return CABIN_DIRECTIONS[index % sectorCount] as CabinDirection;
+  return getSector(CABIN_DIRECTIONS, relativeAngle);
 }

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 import {TORONTO} from '../../../dev/scenarios/locations';
+import {PARIS} from '../../../test/schedule/locations';
 import {addMinutes} from '../calendar/duration';
 import {suggestCalculationSettings} from '../schedule';
 import {DEFAULT_FOCUS_CONFIG} from './focusConfig';
@@ -94,6 +95,21 @@ it('skips an ended window and keeps the same prayer on the next day', () => {
   expect(state).toMatchObject({
     status: 'scheduled',
     nextWindow: {date: '2027-05-13'},
+  });
+});
+
+it('stays scheduled when a weekly window is ended and the next starts after midnight', () => {
+  const now = new Date('2027-05-16T23:55+02:00');
+  const inputs = createInputs({
+    calculation: {location: PARIS, method: 'MWL', madhab: 'Shafi'},
+    entitlement: createEntitlement(now),
+    focusConfig: {prayers: ['isha'], days: [7]},
+    endedWindows: [{date: '2027-05-16', prayer: 'isha'}],
+  });
+
+  expect(getFocusState(now, inputs)).toMatchObject({
+    status: 'scheduled',
+    nextWindow: {date: '2027-05-23'},
   });
 });
 

@@ -63,7 +63,7 @@ export function listFocusWindows(
 }
 
 /**
- * The windows that have not ended at `now`, to the end of the seventh day after today, in
+ * The windows that have not ended at `now`, through the seventh day after today, in
  * chronological order. Empty when `config` is disabled or has no app selection.
  */
 export function buildFocusWindows(
@@ -74,13 +74,20 @@ export function buildFocusWindows(
   if (!config.enabled || config.appSelectionToken === '') {
     return [];
   }
-  const today = getLocalDate(now, settings.location.timeZone);
+  const {timeZone} = settings.location;
+  const today = getLocalDate(now, timeZone);
+  const lastDate = addDays(today, PLANNED_DAYS_AFTER_TODAY);
+  // One more day is listed, because a window of `lastDate` can start after midnight.
   return listFocusWindows(
     today,
-    PLANNED_DAYS_AFTER_TODAY + 1,
+    PLANNED_DAYS_AFTER_TODAY + 2,
     config,
     settings,
-  ).filter(({end}) => end > now);
+  ).filter(
+    ({date, start, end}) =>
+      end > now &&
+      (date <= lastDate || getLocalDate(start, timeZone) <= lastDate),
+  );
 }
 
 /** Removes every part of `windows` from `deadline` on. */

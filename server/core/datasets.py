@@ -10,7 +10,9 @@ from tqdm import tqdm
 
 from core.models import Dataset
 
-BATCH_ROW_COUNT = 5000
+# A batch of thousands survives into the garbage collector's oldest generation, and the resulting
+# full collections take over a third of the CPU time.
+BATCH_ROW_COUNT = 200
 
 ModelT = TypeVar("ModelT", bound=models.Model)
 

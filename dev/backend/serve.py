@@ -1,6 +1,7 @@
 """Prepare the development database, then serve the API with development settings."""
 
 import argparse
+import io
 import os
 import sys
 
@@ -16,6 +17,9 @@ def main() -> None:
     parser.add_argument("--port", type=int, default=8000)
     port = parser.parse_args().port
 
+    # Under `npm run dev` stdout is a pipe, whose block buffering would hide every status line.
+    if isinstance(sys.stdout, io.TextIOWrapper):
+        sys.stdout.reconfigure(line_buffering=True)
     os.environ["DJANGO_SETTINGS_MODULE"] = "dev.backend.settings"
     os.environ["DJANGO_RUNSERVER_HIDE_WARNING"] = "true"
     try:

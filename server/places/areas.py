@@ -8,7 +8,7 @@ from typing import NamedTuple
 from places.countries import load_country_names
 from places.datafiles import load_region_names, load_search_hints
 from places.normalization import split_words
-from places.vocabulary import remove_optional_words
+from places.vocabulary import remove_articles, remove_optional_words
 
 LAST_CODE_POINT = "\U0010ffff"
 
@@ -30,9 +30,11 @@ def match_areas(key: str) -> AreaMatch:
 
 
 def list_area_keys(name: str) -> list[str]:
-    """Return the search keys of `name` in full and in short: "Al-Qassim Region" and "Qassim"."""
+    """Return the search keys of `name`: "Al-Qassim Region", "Al-Qassim" and "Qassim"."""
     words = split_words(name)
-    return ["".join(words), "".join(remove_optional_words(words))]
+    required_words = remove_optional_words(words)
+    variants = (words, required_words, remove_articles(required_words))
+    return list(dict.fromkeys(map("".join, variants)))
 
 
 @cache

@@ -40,9 +40,7 @@ class PlaceMatch:
 
 def search_places(query: str) -> list[PlaceMatch]:
     """Return up to MAX_RESULT_COUNT matches, best first."""
-    candidates = [
-        candidate for parse in parse_query(query) for candidate in _find_candidates(parse)
-    ]
+    candidates = _match_query(query)
     candidates = [candidate for candidate in candidates if not candidate.is_weak] or candidates
     selection = _rank_candidates(candidates, build_search_key(query).upper())[:MAX_RESULT_COUNT]
     places = Place.objects.in_bulk([candidate.place_id for candidate in selection])
@@ -52,6 +50,14 @@ def search_places(query: str) -> list[PlaceMatch]:
         # A reload can commit between the two queries.
         if candidate.place_id in places
     ]
+
+
+def _match_query(query: str) -> list[Candidate]:
+    """Return the candidates of the first group of parses that has any."""
+    for parses in parse_query(query):
+        if candidates := [candidate for parse in parses for candidate in _find_candidates(parse)]:
+            return candidates
+    return []
 
 
 def _find_candidates(parse: ParsedQuery) -> Iterator[Candidate]:
@@ -65,6 +71,8 @@ def _find_candidates(parse: ParsedQuery) -> Iterator[Candidate]:
         "place__country_code",
         "place__region_code",
     )
+    if parse.requires_airport:
+        terms = terms.filter(place__kind=Place.Kind.AIRPORT)
     for area in parse.areas:
         terms = terms.filter(
             Q(place__country_code__in=area.prefix_codes)

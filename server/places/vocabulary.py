@@ -15,9 +15,8 @@ OPTIONAL_WORDS = AIRPORT_WORDS | {
 
 
 def remove_optional_words(words: Sequence[str]) -> list[str]:
-    """Return `words` without titles, such as "city" or "airport", postal codes and articles."""
-    names = [word for word in words if word not in OPTIONAL_WORDS and not word.isdigit()]
-    return remove_articles(names)
+    """Return `words` without titles, such as "city" or "airport", and numeric postal codes."""
+    return [word for word in words if word not in OPTIONAL_WORDS and not word.isdigit()]
 
 
 def remove_articles(words: Sequence[str]) -> list[str]:

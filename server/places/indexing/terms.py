@@ -6,9 +6,8 @@ from typing import NamedTuple
 from places.models import MAX_KEY_LENGTH, Place, SearchTerm
 from places.normalization import split_words
 from places.scoring import OMITTED_ARTICLE_PENALTY
+from places.vocabulary import ARABIC_ARTICLE, LATIN_ARTICLES
 
-ARABIC_ARTICLE = "ال"
-LATIN_ARTICLES = {"the", "al", "el", "ad", "an", "ar", "as", "ash", "at", "az"}
 ABBREVIATIONS = {"saint": "st", "sainte": "ste", "fort": "ft", "mount": "mt"}
 INTERCHANGEABLE_WORDS = ABBREVIATIONS | {short: full for full, short in ABBREVIATIONS.items()}
 GENERIC_WORDS = {

@@ -45,6 +45,7 @@ def test_returns_the_best_match_with_seven_alternatives(client):
         ("tromso", "Tromsø", "Europe/Oslo"),
         ("ft worth", "Fort Worth", "America/Chicago"),
         ("wien", "Vienna", "Europe/Vienna"),
+        ("KL", "Kuala Lumpur", "Asia/Kuala_Lumpur"),
         ("Москва", "Moscow", "Europe/Moscow"),
     ],
 )
@@ -82,6 +83,10 @@ def test_ranks_the_likeliest_place_first(list_matches, query, expected_name):
         ("Bradford, West Yorkshire, UK", "England"),
         ("Tripoli Liban", "North Lebanon"),
         ("Hamirpur UP", "Uttar Pradesh"),
+        ("الخرج الرياض", "منطقة الرياض"),
+        ("الخبر الشرقية", "المنطقة الشرقية"),
+        ("Canada, London", "Ontario"),
+        ("مصر - طنطا", "محافظة الغربية"),
     ],
 )
 def test_restricts_the_search_to_a_named_area(list_matches, query, expected_region):
@@ -121,6 +126,9 @@ def test_answers_arabic_with_the_matched_name(list_matches, query, expected_name
         ("Makkah airport", "JED", "Jeddah"),
         ("Heathrow London", "LHR", "London"),
         ("مطار الملك عبدالعزيز", "JED", "جدة"),
+        ("Jeddah international airport", "JED", "Jeddah"),
+        ("Heathrow Terminal 5", "LHR", "London"),
+        ("airport Dubai", "DXB", "Dubai"),
     ],
 )
 def test_finds_an_airport(list_matches, query, expected_code, expected_city):
@@ -135,6 +143,7 @@ def test_finds_an_airport(list_matches, query, expected_code, expected_city):
         ("qatar", "Doha"),
         ("Kuwait", "Kuwait City"),
         ("البحرين", "المنامة"),
+        ("سلطنة عمان", "مسقط"),
         ("Texas", "Houston"),
         ("New Jersey", "Newark"),
         ("Qassim", "Buraydah"),
@@ -143,6 +152,23 @@ def test_finds_an_airport(list_matches, query, expected_code, expected_city):
 )
 def test_answers_an_area_with_its_main_city(list_matches, query, expected_name):
     assert list_matches(query)[0]["name"] == expected_name
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_name"),
+    [
+        ("city of Toronto", "Toronto"),
+        ("مدينة حفر الباطن", "حفر الباطن"),
+        ("Al Riyadh", "Riyadh"),
+        ("Dearborn, MI 48126", "Dearborn"),
+    ],
+)
+def test_ignores_titles_articles_and_postal_codes(list_matches, query, expected_name):
+    assert list_matches(query)[0]["name"] == expected_name
+
+
+def test_keeps_a_title_that_belongs_to_the_name(list_matches):
+    assert {match["city"] for match in list_matches("State College")} == {"State College"}
 
 
 def test_lists_an_outranked_airport_code_second(list_matches):
@@ -158,7 +184,7 @@ def test_omits_prefixes_of_obscure_alternates(list_matches):
     assert "Luanda" not in [match["name"] for match in list_matches("Sao Paulo")]
 
 
-@pytest.mark.parametrize("query", ["zzzqqq", "Toronto, Japan", "%", "_", "🕌", "x" * 100])
+@pytest.mark.parametrize("query", ["zzzqqq", "Toronto, Japan", "12345", "%", "_", "🕌", "x" * 100])
 def test_returns_404_without_a_match(client, query):
     response = client.get("/geocode", {"q": query})
 

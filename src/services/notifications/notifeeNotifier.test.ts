@@ -109,6 +109,23 @@ describe('on Android', () => {
   });
 
   it.each([
+    ['adhan', 86_400_000],
+    ['checkIn', 86_400_000],
+    ['renewal', undefined],
+  ])(
+    'sets the display timeout of kind %s to %s',
+    async (kind, expectedTimeoutMs) => {
+      const {notifier, triggers} = startProcess('android');
+
+      await notifier.schedule({...ADHAN_REMINDER, kind});
+
+      expect(triggers[0].notification.android.timeoutAfter).toBe(
+        expectedTimeoutMs,
+      );
+    },
+  );
+
+  it.each([
     [true, [{id: 'yes'}, {id: 'later'}]],
     [false, [{id: 'yes'}]],
   ])(

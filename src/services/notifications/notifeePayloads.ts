@@ -13,6 +13,7 @@ import {
 } from '@notifee/react-native';
 import {z} from 'zod';
 import {i18n} from '../../i18n/i18n';
+import {MS_PER_DAY} from '../../model/calendar/duration';
 import {isLocalDate} from '../../model/calendar/localDate';
 import {
   type CheckIn,
@@ -31,6 +32,9 @@ import {
 
 /** Android fixes a channel's sound and importance at creation. Increment this to change them. */
 const CHANNEL_VERSION = 1;
+
+/** Android discards an app's new notifications while 50 are displayed, or 25 on some versions. */
+const DISPLAY_TIMEOUT_MS = MS_PER_DAY;
 
 const TIME_SENSITIVE_KINDS: readonly ReminderKind[] = [
   'adhan',
@@ -110,6 +114,7 @@ export function buildNotification(reminder: Reminder): Notification {
       color: LIGHT_COLORS.primary,
       timestamp: reminder.firesAt.getTime(),
       showTimestamp: true,
+      timeoutAfter: kind === 'renewal' ? undefined : DISPLAY_TIMEOUT_MS,
       // Notifee parses Android text as HTML, which ignores a newline.
       style: {type: AndroidStyle.BIGTEXT, text: body.replace(/\n/g, '<br>')},
       pressAction: {id: 'default'},

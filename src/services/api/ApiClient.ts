@@ -3,7 +3,7 @@ import type {components} from './generated';
 export type ApiSchemas = components['schemas'];
 export type Place = ApiSchemas['Place'];
 export type Mosque = ApiSchemas['Mosque'];
-export type EntitlementResult = ApiSchemas['EntitlementResult'];
+type EntitlementResult = ApiSchemas['EntitlementResult'];
 
 /** Each call rejects on a timeout, a network failure, an error status or a malformed reply. */
 export interface ApiClient {

@@ -1,4 +1,4 @@
-export type SqlParameter = string | number | null;
+type SqlParameter = string | number | null;
 
 /** One SQLite connection, opened on first use. */
 export interface SqlDriver {

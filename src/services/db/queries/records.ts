@@ -4,7 +4,7 @@ import type {Connection} from '../Database';
 import * as tables from '../schema';
 import {readFocusConfig, updateFocusConfig} from './focus';
 import {insertRows} from './insertRows';
-import {listIqamaOffsets, saveIqamaOffset} from './iqamaOffsets';
+import {listIqamaOffsets, replaceIqamaOffsets} from './iqamaOffsets';
 import {
   listAdjustedRamadans,
   listFastReminders,
@@ -72,10 +72,7 @@ export async function replacePreferences(
 ): Promise<void> {
   await updateSettings(connection, preferences.settings);
   await updateFocusConfig(connection, preferences.focusConfig);
-  await connection.delete(tables.iqamaOffsets);
-  for (const offset of preferences.iqamaOffsets) {
-    await saveIqamaOffset(connection, offset);
-  }
+  await replaceIqamaOffsets(connection, preferences.iqamaOffsets);
   await connection.delete(tables.reminderSettings);
   for (const reminder of preferences.fastReminders) {
     await upsertFastReminder(connection, reminder);

@@ -38,7 +38,7 @@ class Command(BaseCommand):
             self.stdout.write("Places are up to date.")
             return
 
-        self.stdout.write("Loading cities and airports, which takes about a minute.")
+        self.stdout.write("Loading cities and airports, which takes one to two minutes.")
         entries = list(build_index_entries())
         places = (entry.place for entry in entries)
         terms = chain.from_iterable(map(build_search_terms, entries))

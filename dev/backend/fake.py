@@ -12,7 +12,7 @@ from flask_cors import CORS
 from werkzeug.exceptions import HTTPException
 
 from core.geometry import Coordinates, calculate_distance_km
-from dev.backend.cors import PREVIEW_ORIGIN_PATTERN
+from dev.backend.addresses import PREVIEW_ORIGIN_PATTERN
 from dev.backend.receipts import DevelopmentVerifier
 from mosques.driving import estimate_drive_minutes
 

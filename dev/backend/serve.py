@@ -9,6 +9,7 @@ import django
 from django.core.exceptions import ImproperlyConfigured
 from django.core.management import CommandError, call_command
 
+from dev.backend.addresses import SERVER_HOST
 from dev.backend.database import prepare_database
 
 
@@ -27,7 +28,7 @@ def main() -> None:
         prepare_database(os.environ.get("MOSQUE_DATASET_PATH"))
     except (CommandError, ImproperlyConfigured) as error:
         sys.exit(str(error))
-    call_command("runserver", f"127.0.0.1:{port}", use_reloader=False)
+    call_command("runserver", f"{SERVER_HOST}:{port}", use_reloader=False)
 
 
 if __name__ == "__main__":

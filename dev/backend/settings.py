@@ -2,8 +2,10 @@
 
 from config.settings.base import MIDDLEWARE
 from config.settings.local import *  # noqa: F403
-from dev.backend.cors import PREVIEW_ORIGIN_PATTERN
+from config.settings.local import ALLOWED_HOSTS
+from dev.backend.addresses import PREVIEW_ORIGIN_PATTERN, SERVER_HOST
 
+ALLOWED_HOSTS = [*ALLOWED_HOSTS, SERVER_HOST]
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
 CORS_ALLOWED_ORIGIN_REGEXES = [PREVIEW_ORIGIN_PATTERN]
 RECEIPT_VERIFIERS = dict.fromkeys(["ios", "android"], "dev.backend.receipts.DevelopmentVerifier")

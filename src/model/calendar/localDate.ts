@@ -12,6 +12,7 @@ export interface DateParts {
 
 /** ISO 8601 weekday numbers: 1 is Monday and 7 is Sunday. */
 export const ISO_WEEKDAYS: readonly number[] = [1, 2, 3, 4, 5, 6, 7];
+export const DAYS_PER_WEEK = ISO_WEEKDAYS.length;
 const FRIDAY = 5;
 
 export function splitLocalDate(date: LocalDate): DateParts {

@@ -1,8 +1,10 @@
-import {getIsoWeekday, ISO_WEEKDAYS} from '../calendar/localDate';
+import {
+  DAYS_PER_WEEK,
+  getIsoWeekday,
+  ISO_WEEKDAYS,
+} from '../calendar/localDate';
 import {type Prayer, PRAYERS} from '../schedule';
 import {countMarks, type MarkCounts, type MarkedDay} from './completion';
-
-export const DAYS_PER_WEEK = ISO_WEEKDAYS.length;
 
 // The smallest samples that support an insight.
 const MIN_TRACKED_DAYS = 7;

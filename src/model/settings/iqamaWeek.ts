@@ -1,5 +1,10 @@
 import type {ClockTime} from '../calendar/clockTime';
-import {isFriday, listDates, type LocalDate} from '../calendar/localDate';
+import {
+  DAYS_PER_WEEK,
+  isFriday,
+  listDates,
+  type LocalDate,
+} from '../calendar/localDate';
 import {
   calculateDaySchedule,
   calculateIqama,
@@ -29,8 +34,6 @@ export interface IqamaFallback {
   adhanAt: Date;
   startsAt: Date;
 }
-
-const DAYS_PER_WEEK = 7;
 
 /** The dates of the week from `today` that the row of `prayer` governs. A week has one for every row. */
 export function listIqamaDays(

@@ -1,12 +1,12 @@
 import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Box, Card, SegmentedControl, Text} from '../../components';
+import {DAYS_PER_WEEK} from '../../model/calendar/localDate';
 import {
   countMarks,
   hasMark,
   type MarkedDay,
 } from '../../model/progress/completion';
-import {DAYS_PER_WEEK} from '../../model/progress/insights';
 import {RECENT_DAY_COUNT} from '../../model/progress/summary';
 import {useIsNarrowLayout} from '../../theme';
 import {MonthChart} from './MonthChart';

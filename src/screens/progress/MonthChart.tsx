@@ -3,13 +3,16 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Box, Icon, Row} from '../../components';
 import {useFormatter} from '../../hooks/useFormatter';
-import {getIsoWeekday, splitLocalDate} from '../../model/calendar/localDate';
+import {
+  getIsoWeekday,
+  splitLocalDate,
+  DAYS_PER_WEEK,
+} from '../../model/calendar/localDate';
 import {
   hasMark,
   isLoggedMark,
   type MarkedDay,
 } from '../../model/progress/completion';
-import {DAYS_PER_WEEK} from '../../model/progress/insights';
 import {PRAYERS} from '../../model/schedule';
 import {useIsNarrowLayout} from '../../theme';
 import {ChartLegend} from './ChartLegend';

@@ -10,7 +10,7 @@ interface ListGroupProps {
 export function ListGroup({children}: ListGroupProps): ReactNode {
   const rows = Children.toArray(children).filter(isValidElement);
   return (
-    <Card padding="none" paddingHorizontal="lg">
+    <Card paddingVertical="xs">
       {rows.map((row, index) => (
         <Fragment key={row.key}>
           {index > 0 && <Divider />}

@@ -50,7 +50,7 @@ export function SubscriptionScreen(): ReactNode {
         onPress={actions.restoreSubscription}
       />
       <Section title={t('subscription.included')}>
-        <Card padding="none" paddingHorizontal="lg">
+        <Card paddingVertical="xs">
           <BenefitList />
         </Card>
       </Section>

@@ -33,6 +33,7 @@ export const travel = {
     approximateDuration: 'نحو {{duration}}',
     directions: 'الاتجاهات',
     openInMaps: 'فتح في الخرائط',
+    mapLoading: 'جارٍ تحميل الخريطة',
     mapFailedTitle: 'تعذّر تحميل الخريطة',
   },
   flight: {

@@ -34,6 +34,7 @@ export const travel = {
     approximateDuration: 'About {{duration}}',
     directions: 'Directions',
     openInMaps: 'Open in maps',
+    mapLoading: 'Loading the map',
     mapFailedTitle: "The map couldn't load",
   },
   flight: {

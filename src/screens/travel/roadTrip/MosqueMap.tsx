@@ -1,3 +1,4 @@
+import MapIcon from 'lucide-react-native/icons/map';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -6,9 +7,10 @@ import {
   Banner,
   Box,
   Card,
+  Icon,
   Skeleton,
-  SkeletonBlock,
   SkyScene,
+  Text,
 } from '../../../components';
 import {useMapLoading} from '../../../hooks/travel/useMapLoading';
 import type {Coordinates} from '../../../model/schedule';
@@ -64,10 +66,23 @@ export function MosqueMap({coordinates, name}: MosqueMapProps): ReactNode {
         onLoad={markLoaded}
       />
       {status === 'loading' && (
-        <Box backgroundColor="surface" style={StyleSheet.absoluteFill}>
+        <Box
+          backgroundColor="surfaceTint"
+          justifyContent="center"
+          style={StyleSheet.absoluteFill}>
           <Skeleton>
-            <SkeletonBlock height={height} />
+            <Box alignItems="center" paddingBottom="sm">
+              <Icon
+                icon={MapIcon}
+                color="primary"
+                size={40}
+                strokeWidth={1.4}
+              />
+            </Box>
           </Skeleton>
+          <Text color="textMuted" align="center">
+            {t('travel.mosque.mapLoading')}
+          </Text>
         </Box>
       )}
     </Card>

@@ -48,7 +48,7 @@ export const records = {
     },
   },
   invalidField:
-    'The value at {{path}} is missing or not valid. Nothing was changed.',
+    'One of its entries is missing or wrong. Export it again from your other phone. Nothing was changed.\n\nEntry: {{path}}',
   deleteAll: 'Delete all data',
   deleteTitle: 'Delete all data?',
   deleteMessage:

@@ -15,7 +15,7 @@ import {
 import type {ProductCatalog} from '../../hooks/entitlement/useProducts';
 import {formatMonthlyPrice} from '../../model/entitlement/monthlyPrice';
 import {type Plan, PLANS, type Product} from '../../model/entitlement/plan';
-import {useIsNarrowLayout} from '../../theme';
+import {useIsLargeText, useIsNarrowLayout} from '../../theme';
 
 interface PlanPickerProps {
   catalog: ProductCatalog;
@@ -30,7 +30,7 @@ interface PlanCardProps {
 }
 
 /** A longer price, such as "Rp 329.000,00", would wrap in the middle of its number. */
-const MAX_HALF_WIDTH_PRICE_LENGTH = 9;
+const MAX_HALF_WIDTH_PRICE_LENGTH = {regular: 9, narrow: 7};
 
 export function PlanPicker({
   catalog,
@@ -39,10 +39,12 @@ export function PlanPicker({
   onSelect,
 }: PlanPickerProps): ReactNode {
   const {t} = useTranslation();
+  const maxPriceLength =
+    MAX_HALF_WIDTH_PRICE_LENGTH[useIsNarrowLayout() ? 'narrow' : 'regular'];
   const isStacked =
-    useIsNarrowLayout() ||
+    useIsLargeText() ||
     catalog.products.some(
-      ({displayPrice}) => displayPrice.length > MAX_HALF_WIDTH_PRICE_LENGTH,
+      ({displayPrice}) => displayPrice.length > maxPriceLength,
     );
   const flexDirection = isStacked ? 'column' : 'row';
   const cardFlex = isStacked ? undefined : 1;

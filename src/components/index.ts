@@ -29,7 +29,7 @@ export {SegmentedControl} from './SegmentedControl';
 export {SelectField} from './SelectField';
 export {Skeleton, SkeletonBlock, SkeletonList} from './Skeleton';
 export {SkyScene} from './SkyScene';
-export {StatusMessage} from './StatusMessage';
+export {StatusMessage, type StatusMessageProps} from './StatusMessage';
 export {StepperRow} from './StepperRow';
 export {SwitchRow} from './SwitchRow';
 export {SwitchTrack} from './SwitchTrack';

@@ -51,6 +51,7 @@ function FirstLogCard(): ReactNode {
   return (
     <StatusMessage
       icon={Sprout}
+      skyPhase="morning"
       title={t('progress.empty.title')}
       message={t('progress.empty.message')}
       actions={[

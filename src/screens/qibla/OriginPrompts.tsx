@@ -47,6 +47,7 @@ export function PositionRequestCard({
   return (
     <StatusMessage
       icon={LocateFixed}
+      skyPhase="afternoon"
       title={t('qibla.inMakkah.title')}
       message={t('qibla.inMakkah.message')}
       actions={actions}
@@ -60,6 +61,7 @@ export function AtKaabaCard({origin}: OriginProps): ReactNode {
   return (
     <StatusMessage
       icon={MapPinCheck}
+      skyPhase="dawn"
       title={t('qibla.atKaaba.title')}
       message={t('qibla.atKaaba.message')}
       actions={[{...locateAction, variant: 'secondary'}]}

@@ -26,7 +26,7 @@ export function QiblaScreen(): ReactNode {
   if (location === undefined) {
     return (
       <Screen title={t('qibla.title')}>
-        <NoLocationCard title={t('qibla.noLocation')} />
+        <NoLocationCard skyPhase="morning" title={t('qibla.noLocation')} />
       </Screen>
     );
   }

@@ -60,6 +60,7 @@ export function RamadanScreen(): ReactNode {
       : {
           content: (
             <PremiumLock
+              skyPhase="dawn"
               title={t('ramadan.quran.title')}
               message={t('ramadan.quran.description')}
             />

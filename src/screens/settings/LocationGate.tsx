@@ -18,7 +18,7 @@ export function LocationGate({title, children}: LocationGateProps): ReactNode {
   const {calculation} = useConfiguration();
   return calculation === null ? (
     <Screen title={title}>
-      <NoLocationCard />
+      <NoLocationCard skyPhase="morning" />
     </Screen>
   ) : (
     children(calculation)

@@ -2,19 +2,23 @@ import {useNavigation} from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StatusMessage} from '../../components';
+import {StatusMessage, type StatusMessageProps} from '../../components';
 
-interface NoLocationCardProps {
+interface NoLocationCardProps extends Pick<StatusMessageProps, 'skyPhase'> {
   /** Replaces "Set your location to see prayer times". */
   title?: string;
 }
 
-export function NoLocationCard({title}: NoLocationCardProps): ReactNode {
+export function NoLocationCard({
+  title,
+  skyPhase,
+}: NoLocationCardProps): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
   return (
     <StatusMessage
       icon={MapPin}
+      skyPhase={skyPhase}
       title={title ?? t('today.noLocation')}
       actions={[
         {

@@ -21,6 +21,7 @@ export function TravelScreen(): ReactNode {
   ) : (
     <Screen title={t('travel.title')}>
       <PremiumLock
+        skyPhase="dusk"
         title={t('travel.lockedTitle')}
         message={t('travel.lockedMessage')}
       />

@@ -24,7 +24,12 @@ export function FastRemindersSection({
   const {t} = useTranslation();
   const {calculation, fastReminders} = useConfiguration();
   if (calculation === null) {
-    return <NoLocationCard title={t('ramadan.reminders.noLocation')} />;
+    return (
+      <NoLocationCard
+        skyPhase="dusk"
+        title={t('ramadan.reminders.noLocation')}
+      />
+    );
   }
   return (
     <>

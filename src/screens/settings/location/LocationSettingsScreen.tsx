@@ -1,7 +1,8 @@
 import Lock from 'lucide-react-native/icons/lock';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Footnote, Screen, Section} from '../../../components';
+import {Footnote, Screen, Section, StatusMessage} from '../../../components';
 import {useRelocation} from '../../../hooks/settings/useRelocation';
 import {useConfiguration} from '../../../hooks/useConfiguration';
 import {LocationPicker} from '../../shared/location/LocationPicker';
@@ -13,18 +14,29 @@ export function LocationSettingsScreen(): ReactNode {
   const {calculation} = useConfiguration();
   const flow = useRelocation();
   const [isSearching, setIsSearching] = useState(false);
+  const picker = (
+    <LocationPicker
+      onPick={flow.startRelocation}
+      onSearchingChange={setIsSearching}
+    />
+  );
   return (
     <Screen title={t('settings.location.title')}>
       {calculation !== null && !isSearching && (
         <CurrentLocation calculation={calculation} />
       )}
-      <Section
-        title={t(`settings.location.${calculation ? 'change' : 'choose'}`)}>
-        <LocationPicker
-          onPick={flow.startRelocation}
-          onSearchingChange={setIsSearching}
+      {calculation === null && !isSearching && (
+        <StatusMessage
+          icon={MapPin}
+          skyPhase="morning"
+          title={t('settings.location.choose')}
         />
-      </Section>
+      )}
+      {calculation === null ? (
+        picker
+      ) : (
+        <Section title={t('settings.location.change')}>{picker}</Section>
+      )}
       <Footnote icon={Lock} text={t('settings.location.privacy')} />
       <RelocationSheet
         relocation={flow.pendingRelocation}

@@ -34,6 +34,7 @@ export function FlightPane({plan}: FlightPaneProps): ReactNode {
       ) : (
         <StatusMessage
           icon={Plane}
+          skyPhase="dusk"
           title={t('travel.flight.emptyTitle')}
           message={t('travel.flight.emptyMessage')}
           actions={[

@@ -69,6 +69,7 @@ export function RoadTripPane({search}: RoadTripPaneProps): ReactNode {
         <>
           <StatusMessage
             icon={Mosque}
+            skyPhase={positionFailure ? undefined : 'afternoon'}
             title={t('travel.roadTrip.introTitle')}
             message={t('travel.roadTrip.privacyNotice')}
             actions={[

@@ -56,7 +56,8 @@ export function PrayerRow({
   return (
     <Pressable
       role="button"
-      aria-label={formatter.formatList([
+      // Gesture Handler's Pressable does not convert aria-* props for the native view.
+      accessibilityLabel={formatter.formatList([
         name,
         status,
         time,
@@ -64,12 +65,14 @@ export function PrayerRow({
         isEstimated && t('today.estimate.label'),
         hasNote && t('today.hasNote'),
       ])}
-      aria-disabled={isDisabled}
+      accessibilityState={{disabled: isDisabled}}
       accessibilityActions={
         isDisabled ? [] : [{name: 'longpress', label: t('common.edit')}]
       }
       onAccessibilityAction={onLongPress}
       disabled={isDisabled}
+      // TalkBack and keyboard presses arrive at (0, 0), which is outside the row without hitSlop.
+      hitSlop={1}
       onPress={onPress}
       onLongPress={onLongPress}>
       {({pressed}) => (

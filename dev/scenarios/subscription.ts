@@ -17,7 +17,7 @@ export function stubEntitlementCheck({api, clock}: FakeServices): void {
   };
 }
 
-export function stubServerOutage({api}: FakeServices): void {
+function stubServerOutage({api}: FakeServices): void {
   api.checkEntitlement = () => Promise.reject(new Error('Network Error'));
 }
 

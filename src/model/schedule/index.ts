@@ -1,7 +1,7 @@
 export type {Coordinates, GeoLocation} from '../geo/coordinates';
 export {calculateDaySchedule, type DaySchedule} from './daySchedule';
 export {fitCalculationSettings, fitMosqueTimes, type MosqueFit} from './fit';
-export {isHighLatitudeRuleRelevant, type EstimateReason} from './highLatitude';
+export {isHighLatitudeRuleRelevant} from './highLatitude';
 export {
   calculateIqama,
   MAX_IQAMA_OFFSET_MINUTES,

@@ -3,6 +3,7 @@ import json
 import pytest
 
 from places.generation.districts import remove_districts
+from places.generation.elevations import read_elevations
 from places.generation.names import resolve_city_hints, select_arabic_name
 from places.management.commands.generate_place_data import PHONE_DATA_DIRECTORY
 
@@ -78,3 +79,15 @@ def test_bundles_a_small_capital(bundled_arabic_names, city):
 
 def test_omits_a_district_that_would_displace_its_city(bundled_arabic_names):
     assert ("SA", "Sulţānah") not in bundled_arabic_names
+
+
+@pytest.mark.parametrize(
+    ("country_code", "elevation", "expected_rows"),
+    [("MA", 406, [(34.03, -5.0, 406)]), ("MA", -9999, [(34.03, -5.0, 0)]), ("FR", 406, [])],
+)
+def test_reads_the_elevation_of_a_town(tmp_path, country_code, elevation, expected_rows):
+    row = f"1,Fes,Fes,,34.03313,-5.00028,P,PPLA,{country_code},,,,,,964891,,{elevation}"
+    dump_path = tmp_path / "cities.txt"
+    dump_path.write_text(row.replace(",", "\t"))
+
+    assert list(read_elevations(dump_path)) == expected_rows

@@ -40,6 +40,7 @@ export const calculation = {
     },
     France: {name: 'فرنسا', shortName: 'فرنسا'},
     Indonesia: {name: 'إندونيسيا', shortName: 'إندونيسيا'},
+    Iraq: {name: 'العراق', shortName: 'العراق'},
     ISNAFixedIsha: {
       name: 'أمريكا الشمالية، عشاء ثابت',
       shortName: 'إسنا، عشاء ثابت',
@@ -59,6 +60,7 @@ export const calculation = {
     Russia: {name: 'روسيا', shortName: 'روسيا'},
     Singapore: {name: 'سنغافورة', shortName: 'سنغافورة'},
     SriLanka: {name: 'سريلانكا', shortName: 'سريلانكا'},
+    Syria: {name: 'سوريا', shortName: 'سوريا'},
     Tunisia: {name: 'تونس', shortName: 'تونس'},
     Turkey: {name: 'تركيا (الشؤون الدينية)', shortName: 'تركيا'},
     Uzbekistan: {name: 'أوزبكستان', shortName: 'أوزبكستان'},

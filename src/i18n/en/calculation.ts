@@ -37,6 +37,7 @@ export const calculation = {
     DiyanetEurope: {name: 'Europe (Diyanet)', shortName: 'Europe'},
     France: {name: 'France', shortName: 'France'},
     Indonesia: {name: 'Indonesia (Kemenag)', shortName: 'Kemenag'},
+    Iraq: {name: 'Iraq', shortName: 'Iraq'},
     ISNAFixedIsha: {
       name: 'North America, fixed Isha',
       shortName: 'ISNA, fixed Isha',
@@ -56,6 +57,7 @@ export const calculation = {
     Russia: {name: 'Russia', shortName: 'Russia'},
     Singapore: {name: 'Singapore (MUIS)', shortName: 'MUIS'},
     SriLanka: {name: 'Sri Lanka (ACJU)', shortName: 'ACJU'},
+    Syria: {name: 'Syria', shortName: 'Syria'},
     Tunisia: {name: 'Tunisia', shortName: 'Tunisia'},
     Turkey: {name: 'Turkey (Diyanet)', shortName: 'Diyanet'},
     Uzbekistan: {name: 'Uzbekistan', shortName: 'Uzbekistan'},

@@ -16,12 +16,9 @@ import {calculateEventTimes} from './eventTimes';
 import type {EstimateReason} from './highLatitude';
 import type {ScheduleEvent} from './methods';
 import {clamp} from './numeric';
+import {getOffsetMinutes} from './offsets';
 import {mapPrayers} from './prayer';
-import {
-  assertCalculationSettings,
-  getMethodParameters,
-  type CalculationSettings,
-} from './settings';
+import {assertCalculationSettings, type CalculationSettings} from './settings';
 
 export interface DaySchedule {
   date: LocalDate;
@@ -30,8 +27,6 @@ export interface DaySchedule {
   /** Why each time is an estimate, or null when it is not one. */
   estimates: Record<ScheduleEvent, EstimateReason | null>;
 }
-
-const ROUND_UP_MINUTES = 0.5;
 
 function mapEvents<Value>(
   getValue: (event: ScheduleEvent) => Value,
@@ -52,17 +47,6 @@ function findSolarEpochDay(date: LocalDate, location: GeoLocation): EpochDay {
     convertDateToEpochDay(date) -
     Math.round(zoneOffsetDays - location.longitude / 360)
   );
-}
-
-function getOffsetMinutes(
-  settings: CalculationSettings,
-): Record<ScheduleEvent, number> {
-  const {offsetMinutes, publisherCountryCode} = getMethodParameters(settings);
-  const {countryCode = publisherCountryCode} = settings.location;
-  return publisherCountryCode === undefined ||
-    publisherCountryCode === countryCode?.toUpperCase()
-    ? offsetMinutes
-    : {...offsetMinutes, maghrib: ROUND_UP_MINUTES};
 }
 
 /** Keeps the times a minute apart and between the solar midnights, which orders consecutive days too. */

@@ -15,6 +15,7 @@ export const METHODS = [
   'DiyanetEurope',
   'France',
   'Indonesia',
+  'Iraq',
   'ISNAFixedIsha',
   'Jafari',
   'Jordan',
@@ -31,6 +32,7 @@ export const METHODS = [
   'Russia',
   'Singapore',
   'SriLanka',
+  'Syria',
   'Tunisia',
   'Turkey',
   'UAE',
@@ -68,6 +70,8 @@ export interface MethodParameters {
   hasFixedDeclination?: boolean;
   /** The publisher's rounding can put Maghrib before sunset, so other countries round it up. */
   publisherCountryCode?: string;
+  /** The minutes by which the publisher advances sunrise and delays Maghrib at an elevation. */
+  getElevationMinutes?: (elevationMetres: number) => number;
 }
 
 type OffsetRow = [
@@ -133,8 +137,11 @@ export const METHOD_PARAMETERS: Record<Method, MethodParameters> = {
     highLatitudeRule: 'diyanet',
     hasFixedDeclination: true,
   }),
-  France: defineMethod(12, 12),
-  Indonesia: defineMethod(20, 18, [2.5, -3.2, 3.5, 2.5, 3.5, 2.5]),
+  France: defineMethod(12, 12, [-4, 0, 5, 0.5, 3, 5]),
+  Indonesia: defineMethod(20, 18, [2.5, -3.2, 3.5, 2.5, 3.4, 2.5], {
+    getElevationMinutes: metres => (metres >= 650 ? 4 : 0),
+  }),
+  Iraq: defineMethod(18, 17, [0, -0.5, 5, 3.5, 4, 0]),
   ISNAFixedIsha: defineMethod(
     15,
     {kind: 'interval', minutes: 90},
@@ -150,7 +157,9 @@ export const METHOD_PARAMETERS: Record<Method, MethodParameters> = {
   Libya: defineMethod(18.5, 18.5, [1, 0, 3, 0, 4, -1]),
   London: defineMethod(18, 18, [-1, -3, 5, 0.5, 3, 4.5], MOONSIGHTING_OPTIONS),
   Malaysia: defineMethod(18, 18, [1.9, -0.8, 2.8, 1.8, 2, 2]),
-  Morocco: defineMethod(19, 17, [-0.3, -3.2, 5.1, 0.3, 5.1, 0.2]),
+  Morocco: defineMethod(19, 17, [-0.3, -3, 5.1, 0.3, 4.1, 0.2], {
+    getElevationMinutes: metres => 0.1 * Math.sqrt(metres),
+  }),
   Oman: defineMethod(18, 18, [1.2, 1.2, 6.2, 6.2, 6.2, 1.2]),
   Portugal: defineMethod(18, 12, [0, 0, 5.5, 0.5, 3.5, 3]),
   Qatar: defineMethod(
@@ -163,6 +172,7 @@ export const METHOD_PARAMETERS: Record<Method, MethodParameters> = {
   }),
   Singapore: defineMethod(20, 18, [0.5, 0.5, 1.5, 0.5, 0.5, 0.5]),
   SriLanka: defineMethod(20, 18, [0.9, 0.3, 1.5, 1.5, 1.5, 0.8]),
+  Syria: defineMethod(18, 17, [0, -0.5, 1, 0, 2, 0]),
   Tunisia: defineMethod(18.1, 18.1, [0, 0, 7, 0, 2.5, 0]),
   Turkey: defineMethod(18, 17, DIYANET_OFFSETS, {hasFixedDeclination: true}),
   UAE: defineMethod(18.2, 18.2, [0, -3.5, 3, 1, 3.5, 0]),

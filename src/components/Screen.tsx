@@ -4,7 +4,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, ScrollView, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {TITLE_BAR_HEIGHT} from '../theme';
+import {TITLE_BAR_HEIGHT, useIsLargeText} from '../theme';
 import {Box} from './Box';
 import {IconButton} from './IconButton';
 import {Row} from './Row';
@@ -38,6 +38,7 @@ export function Screen({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const hasFooter = Boolean(footer);
   const bottomInset = <Box height={insets.bottom} />;
   return (
@@ -54,12 +55,14 @@ export function Screen({
           onPress={navigation.goBack}
           isDirectional
         />
-        <Box flexGrow={1} flexShrink={1}>
-          <Text role="heading" variant="heading">
-            {title}
-          </Text>
-        </Box>
-        {headerAccessory}
+        <Row flex={1} flexWrap={isLargeText ? 'wrap' : 'nowrap'} columnGap="xs">
+          <Box flexGrow={1} flexShrink={1} maxWidth="100%">
+            <Text role="heading" variant="heading">
+              {title}
+            </Text>
+          </Box>
+          {headerAccessory}
+        </Row>
       </Row>
       {Boolean(pinnedHeader) && (
         <Box paddingHorizontal="lg" paddingBottom="sm">

@@ -26,8 +26,10 @@ export function GoogleMapView({
       rotateEnabled={false}
       toolbarEnabled={false}
       onMapLoaded={() => onLoad()}
-      style={StyleSheet.absoluteFill}>
+      style={[StyleSheet.absoluteFill, styles.map]}>
       <Marker coordinate={center} title={markerTitle} pinColor={markerColor} />
     </NativeMap>
   );
 }
+
+const styles = StyleSheet.create({map: {direction: 'ltr'}});

@@ -57,7 +57,7 @@ export function MosqueMap({coordinates, name}: MosqueMapProps): ReactNode {
     );
   }
   return (
-    <Card height={height} padding="none" overflow="hidden" style={styles.map}>
+    <Card height={height} padding="none" overflow="hidden">
       <MapView
         coordinates={coordinates}
         markerTitle={name}
@@ -88,5 +88,3 @@ export function MosqueMap({coordinates, name}: MosqueMapProps): ReactNode {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({map: {direction: 'ltr'}});

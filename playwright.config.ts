@@ -1,5 +1,6 @@
 import {defineConfig} from '@playwright/test';
 import {
+  DEVELOPMENT_PREVIEW_URL,
   FAKE_BACKEND_URL,
   PORTS,
   PREVIEW_URL,
@@ -30,6 +31,11 @@ export default defineConfig({
       env: {VITE_API_URL: SERVER_URL},
       url: PREVIEW_URL,
       timeout: STARTUP_TIMEOUT_MS,
+    },
+    {
+      command: `vite --host 127.0.0.1 --port ${PORTS.developmentPreview}`,
+      env: {VITE_API_URL: SERVER_URL},
+      url: DEVELOPMENT_PREVIEW_URL,
     },
     {
       command: `${PYTHON} -m dev.backend.serve --port ${PORTS.server}`,

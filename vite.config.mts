@@ -5,7 +5,6 @@ import {rnw} from 'vite-plugin-rnw';
 // The browser preview. The phone app is bundled by Metro.
 export default defineConfig({
   root: 'dev/preview',
-  cacheDir: '../../.cache/vite',
   plugins: [
     rnw(),
     babel({

@@ -9,6 +9,7 @@ import {useQiblaTarget} from '../../hooks/qibla/useQiblaTarget';
 import {useConfiguration} from '../../hooks/useConfiguration';
 import {useFormatter} from '../../hooks/useFormatter';
 import type {NamedLocation} from '../../model/location/namedLocation';
+import {useIsLargeText} from '../../theme';
 import {NoLocationCard} from '../shared/NoLocationCard';
 import {CompassUnavailable} from './CompassUnavailable';
 import {LiveCompass} from './LiveCompass';
@@ -47,13 +48,14 @@ function QiblaWithLocation({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const formatter = useFormatter();
+  const isLargeText = useIsLargeText();
   const origin = useQiblaOrigin(savedLocation);
   const name = formatter.formatLocationName(origin.location);
   return (
     <Screen
       title={t('qibla.title')}
       headerAccessory={
-        <Box maxWidth="55%">
+        <Box maxWidth={isLargeText ? '100%' : '65%'}>
           <Pill
             icon={MapPin}
             label={name}

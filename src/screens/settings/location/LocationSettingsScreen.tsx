@@ -28,7 +28,7 @@ export function LocationSettingsScreen(): ReactNode {
       {calculation === null && !isSearching && (
         <StatusMessage
           icon={MapPin}
-          skyPhase="morning"
+
           title={t('settings.location.choose')}
         />
       )}

@@ -1,6 +1,7 @@
 import './focusStandIns.css';
 import {type ReactNode, useEffect, useReducer} from 'react';
 import type {FakeServices} from '../../test/fakes/createFakeServices';
+import {dispatchForegroundEvent} from './browserDevice';
 
 const POLL_INTERVAL_MS = 500;
 
@@ -19,8 +20,7 @@ export function FocusShieldPanel({
 
   function setAccess(isGranted: boolean): void {
     focusShield.setAllGrants(isGranted);
-    // react-native-web reports this event as a return to the foreground.
-    document.dispatchEvent(new Event('visibilitychange'));
+    dispatchForegroundEvent();
     forceRender();
   }
 

@@ -6,6 +6,7 @@ import type {
 } from '../../src/services/notifications/Notifier';
 import {registerNotificationHandlers} from '../../src/services/notifications/registerNotificationHandlers';
 import type {FakeServices} from '../../test/fakes/createFakeServices';
+import {dispatchForegroundEvent} from './browserDevice';
 
 const POLL_INTERVAL_MS = 500;
 const LISTED_PENDING_COUNT = 5;
@@ -28,8 +29,7 @@ export function NotifierPanel({services}: {services: FakeServices}): ReactNode {
 
   function setPermission(permission: NotificationPermission): void {
     notifier.permission = permission;
-    // The app sees this as a return from the system settings.
-    document.dispatchEvent(new Event('visibilitychange'));
+    dispatchForegroundEvent();
   }
 
   return (

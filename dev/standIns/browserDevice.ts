@@ -39,3 +39,8 @@ export const browserLinkOpener: LinkOpener = {
   openSettings: () =>
     Promise.reject(new Error('A browser has no system settings page')),
 };
+
+/** react-native-web reports this event as a return to the foreground. */
+export function dispatchForegroundEvent(): void {
+  document.dispatchEvent(new Event('visibilitychange'));
+}

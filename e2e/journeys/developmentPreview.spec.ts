@@ -1,6 +1,6 @@
 import {DEVELOPMENT_PREVIEW_URL} from '../addresses';
+import {completeOnboarding, logPrayers, openAppAt} from '../appActions';
 import {expect, test} from '../fixtures';
-import {completeOnboarding, logPrayers, openAppAt} from '../weekActions';
 
 // The other journeys use a production build, which omits React's warnings.
 // This server transforms each module at its first request.

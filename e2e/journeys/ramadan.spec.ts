@@ -1,9 +1,6 @@
 import type {Page} from '@playwright/test';
+import {pressButton} from '../appActions';
 import {expect, expectNoSeriousAxeViolations, test} from '../fixtures';
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', {name, exact: true}).click();
-}
 
 async function pickMakeUpDate(page: Page, date: string) {
   await page.getByRole('button', {name: /^Day made up/}).click();

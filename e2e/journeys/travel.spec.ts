@@ -1,7 +1,7 @@
 import {FAKE_BACKEND_URL} from '../addresses';
+import {pressButton} from '../appActions';
 import {expect, expectNoSeriousAxeViolations, test} from '../fixtures';
 import {chooseLocation, fillFlightForm} from '../travelActions';
-import {pressButton} from '../weekActions';
 
 const TRAVEL_URL = '/?scenario=travel-server';
 

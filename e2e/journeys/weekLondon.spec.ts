@@ -1,13 +1,12 @@
 import type {Page} from '@playwright/test';
-import {expect, test} from '../fixtures';
 import {
   completeOnboarding,
   logPrayers,
   openAppAt,
+  PRAYER_NAMES,
   pressButton,
-} from '../weekActions';
-
-const PRAYERS = ['Fajr', 'Dhuhr', 'Asr', 'Maghrib', 'Isha'];
+} from '../appActions';
+import {expect, test} from '../fixtures';
 
 test.use({timezoneId: 'Europe/London', locale: 'en-GB'});
 
@@ -37,13 +36,13 @@ test('a week in London with paused days and fasts owed from two years', async ({
       query: 'london',
       result: /^London, .*United Kingdom$/,
     });
-    await logPrayers(page, PRAYERS);
+    await logPrayers(page, PRAYER_NAMES);
     await expectStreak(page, '1 day');
   });
 
   await test.step('Sunday: pauses after a complete day, which still counts', async () => {
     await openAppAt(page, '2027-04-11T22:30:00+01:00');
-    await logPrayers(page, PRAYERS);
+    await logPrayers(page, PRAYER_NAMES);
     await page.getByRole('tab', {name: 'Progress'}).click();
     await pressButton(page, 'Pause tracking');
     await pressButton(page, 'Pause from tomorrow');
@@ -83,7 +82,7 @@ test('a week in London with paused days and fasts owed from two years', async ({
 
   await test.step('Thursday: makes up the oldest fast', async () => {
     await openAppAt(page, '2027-04-15T20:15:00+01:00');
-    await logPrayers(page, PRAYERS.slice(0, 4));
+    await logPrayers(page, PRAYER_NAMES.slice(0, 4));
     await pressButton(page, 'Ramadan');
     await pressButton(page, /^4 remaining across all years/);
     await pressButton(page, '1447 · 2026, 2 remaining');

@@ -1,12 +1,12 @@
 import type {Page} from '@playwright/test';
 import {normalizeNumericText} from '../../src/model/input/normalize';
-import {expect, test} from '../fixtures';
 import {
   completeOnboarding,
   logPrayers,
   openAppAt,
   pressButton,
-} from '../weekActions';
+} from '../appActions';
+import {expect, test} from '../fixtures';
 
 test.use({timezoneId: 'Asia/Riyadh', locale: 'ar-SA'});
 

@@ -1,16 +1,15 @@
 import type {Page} from '@playwright/test';
-import {expect, test} from '../fixtures';
 import {
   completeOnboarding,
   logPrayers,
   openAppAt,
+  PRAYER_NAMES,
   pressButton,
-} from '../weekActions';
+} from '../appActions';
+import {expect, test} from '../fixtures';
 
 // The notifier's and the shield's panels appear beside the phone in a wide window.
 test.use({timezoneId: 'America/Toronto', viewport: {width: 1000, height: 860}});
-
-const PRAYER_NAMES = ['Fajr', 'Dhuhr', 'Asr', 'Maghrib', 'Isha'];
 
 function openTab(page: Page, name: string) {
   return page.getByRole('tab', {name}).click();

@@ -1,14 +1,14 @@
 import {SERVER_URL} from '../addresses';
-import {expect, test} from '../fixtures';
-import {chooseLocation, fillFlightForm} from '../travelActions';
 import {
   completeOnboarding,
   logPrayers,
   openAppAt,
+  PRAYER_NAMES,
   pressButton,
-} from '../weekActions';
+} from '../appActions';
+import {expect, test} from '../fixtures';
+import {chooseLocation, fillFlightForm} from '../travelActions';
 
-const PRAYER_NAMES = ['Fajr', 'Dhuhr', 'Asr', 'Maghrib', 'Isha'];
 const SERVER_URL_PATTERN = `${SERVER_URL}/**`;
 
 test.use({

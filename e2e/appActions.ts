@@ -3,6 +3,7 @@ import * as ar from '../src/i18n/ar';
 import * as en from '../src/i18n/en';
 import {expect} from './fixtures';
 
+export const PRAYER_NAMES = ['Fajr', 'Dhuhr', 'Asr', 'Maghrib', 'Isha'];
 const TEXTS = {en, ar};
 
 type Language = keyof typeof TEXTS;

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Box, Card, Row, SwitchRow, ToggleChip} from '../../components';
 import {useFormatter} from '../../hooks/useFormatter';
-import {ISO_WEEKDAYS} from '../../model/calendar/localDate';
+import {DAYS_PER_WEEK, ISO_WEEKDAYS} from '../../model/calendar/localDate';
 import {toggleSelection} from '../../model/input/selection';
 import {useIsNarrowLayout} from '../../theme';
 
@@ -26,7 +26,7 @@ export function WeekdayPicker({days, onChange}: WeekdayPickerProps): ReactNode {
       <Box paddingHorizontal="sm">
         <SwitchRow
           title={t('common.everyDay')}
-          isOn={days.length === ISO_WEEKDAYS.length}
+          isOn={days.length === DAYS_PER_WEEK}
           onChange={isOn => onChange(isOn ? ISO_WEEKDAYS : [])}
         />
       </Box>

@@ -5,6 +5,7 @@ import {useSelectRamadan} from '../../../hooks/ramadan/useRamadanPeriods';
 import {useFormatter} from '../../../hooks/useFormatter';
 import {
   getIsoWeekday,
+  DAYS_PER_WEEK,
   ISO_WEEKDAYS,
   type LocalDate,
 } from '../../../model/calendar/localDate';
@@ -134,7 +135,7 @@ function WeekGrid({
   );
   return (
     <Grid
-      columnCount={ISO_WEEKDAYS.length}
+      columnCount={DAYS_PER_WEEK}
       gap="xxs"
       cells={[...headerCells, ...emptyCells, ...dayCells]}
     />

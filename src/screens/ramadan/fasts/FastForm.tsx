@@ -39,7 +39,7 @@ export function FastForm({
 }: FastFormProps): ReactNode {
   const {t} = useTranslation();
   const formatter = useFormatter();
-  const saving = useSaveMissedFast();
+  const saveWrite = useSaveMissedFast();
   const removal = useRemoveMissedFast();
   const {today} = ledger;
   const startDate = getRamadanStart(period);
@@ -63,7 +63,7 @@ export function FastForm({
   }
 
   function saveDraft(draft: MissedFastDraft): void {
-    saving.mutate(draft, {onSuccess: onClose});
+    saveWrite.mutate(draft, {onSuccess: onClose});
   }
 
   const {control, formState, handleSubmit} = useForm<MissedFastDraft>({

@@ -34,7 +34,7 @@ export function FastsSection({
   ...ledgerProps
 }: FastsSectionProps): ReactNode {
   const {t} = useTranslation();
-  const saving = useSaveMissedFast();
+  const saveWrite = useSaveMissedFast();
   const [request, setRequest] = useState<FastFormRequest | null>(null);
   const {period, ledger} = ledgerProps;
   const {hijriYear} = period;
@@ -46,7 +46,7 @@ export function FastsSection({
     if (findMissedDateError(draft, ledger) === 'future') {
       showToast({message: t('ramadan.fast.dateErrors.future'), tone: 'error'});
     } else {
-      saving.mutate(draft);
+      saveWrite.mutate(draft);
     }
   }
 

@@ -69,8 +69,8 @@ function describeShift(shiftDays: number, {t}: Formatter): string {
 function AdjustDatesForm({period, onClose}: AdjustDatesFormProps): ReactNode {
   const {t} = useTranslation();
   const formatter = useFormatter();
-  const saving = useSaveRamadanDates();
-  const resetting = useResetRamadanDates();
+  const saveWrite = useSaveRamadanDates();
+  const resetWrite = useResetRamadanDates();
   const {control, formState} = useForm({
     defaultValues: {
       shiftDays: getRamadanShiftDays(period),
@@ -122,14 +122,14 @@ function AdjustDatesForm({period, onClose}: AdjustDatesFormProps): ReactNode {
       <Box gap="xs">
         <Button
           label={t('common.save')}
-          onPress={() => saving.mutate(draft, {onSuccess: onClose})}
+          onPress={() => saveWrite.mutate(draft, {onSuccess: onClose})}
         />
         {isRamadanAdjusted(period) && (
           <Button
             label={t('ramadan.adjust.reset')}
             variant="muted"
             onPress={() =>
-              resetting.mutate(period.hijriYear, {onSuccess: onClose})
+              resetWrite.mutate(period.hijriYear, {onSuccess: onClose})
             }
           />
         )}

@@ -15,7 +15,7 @@ import {useNotificationPermission} from '../../../hooks/reminders/useNotificatio
 import {useConfiguration} from '../../../hooks/useConfiguration';
 import {useFormatter} from '../../../hooks/useFormatter';
 import type {Formatter} from '../../../i18n/formatter';
-import {ISO_WEEKDAYS} from '../../../model/calendar/localDate';
+import {DAYS_PER_WEEK} from '../../../model/calendar/localDate';
 import type {RamadanPeriod} from '../../../model/ramadan/period';
 import {
   filterBlocksByYear,
@@ -33,7 +33,7 @@ interface QuranSectionProps {
 }
 
 function describeDays(days: readonly number[], formatter: Formatter): string {
-  return days.length === ISO_WEEKDAYS.length
+  return days.length === DAYS_PER_WEEK
     ? formatter.t('common.everyDay')
     : formatter.formatList(days.map(day => formatter.formatShortWeekday(day)));
 }
@@ -103,13 +103,13 @@ function NoLocationBanner(): ReactNode {
 
 function NoBlocksMessage({hijriYear}: {hijriYear: number}): ReactNode {
   const {t} = useTranslation();
-  const reuse = useReuseReadingBlocks();
+  const reuseWrite = useReuseReadingBlocks();
   const {ensurePermission} = useNotificationPermission();
   const year = findReusableYear(useConfiguration().readingBlocks, hijriYear);
 
   async function reuseBlocks(): Promise<void> {
     await ensurePermission();
-    reuse.mutate(hijriYear);
+    reuseWrite.mutate(hijriYear);
   }
 
   return (

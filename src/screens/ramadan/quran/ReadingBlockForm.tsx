@@ -41,7 +41,7 @@ export function ReadingBlockForm({
   const formatter = useFormatter();
   const {readingBlocks} = useConfiguration();
   const {ensurePermission} = useNotificationPermission();
-  const saving = useSaveReadingBlock();
+  const saveWrite = useSaveReadingBlock();
   const removal = useRemoveReadingBlock();
   const {id} = initialDraft;
 
@@ -71,7 +71,7 @@ export function ReadingBlockForm({
   async function saveDraft(draft: ReadingBlockDraft): Promise<void> {
     // The block is saved without permission too; the section's banner explains the denial.
     await ensurePermission();
-    saving.mutate(draft, {onSuccess: onClose});
+    saveWrite.mutate(draft, {onSuccess: onClose});
   }
 
   return (
@@ -101,7 +101,7 @@ export function ReadingBlockForm({
       <Box gap="xs">
         <Button
           label={t('common.save')}
-          isLoading={formState.isSubmitting || saving.isPending}
+          isLoading={formState.isSubmitting || saveWrite.isPending}
           onPress={handleSubmit(saveDraft)}
         />
         {id !== null && (

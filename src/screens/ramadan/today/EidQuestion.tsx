@@ -25,7 +25,7 @@ export function EidQuestion({
   today,
 }: EidQuestionProps): ReactNode {
   const {t} = useTranslation();
-  const saving = useSaveRamadanDates();
+  const saveWrite = useSaveRamadanDates();
   const declinedDate = useFlag('declinedEidDate');
   const eidDate = findPossibleEidDate(now, period, calculation);
   if (
@@ -40,7 +40,7 @@ export function EidQuestion({
     length: RamadanPeriod['length'],
     onSuccess: () => void,
   ): void {
-    saving.mutate(
+    saveWrite.mutate(
       adjustRamadan(period.hijriYear, getRamadanShiftDays(period), length),
       {onSuccess},
     );

@@ -1,10 +1,9 @@
-import {useWindowDimensions} from 'react-native';
+import {useIsNarrowLayout} from '../../../theme';
 
 /** Fits the two dates and six 24-hour times with estimate marks, at normal text size. */
 const MIN_SINGLE_LINE_WIDTH_POINTS = 375;
 
 /** True when a day's dates must go above its times. */
 export function useIsStackedTable(): boolean {
-  const {width, fontScale} = useWindowDimensions();
-  return width / fontScale < MIN_SINGLE_LINE_WIDTH_POINTS;
+  return useIsNarrowLayout(MIN_SINGLE_LINE_WIDTH_POINTS);
 }

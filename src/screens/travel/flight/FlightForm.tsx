@@ -29,7 +29,7 @@ export function FlightForm({plan, onSaved}: FlightFormProps): ReactNode {
   const {t} = useTranslation(undefined, {keyPrefix: 'travel.flightForm'});
   const formatter = useFormatter();
   const today = useToday();
-  const save = useSaveFlightPlan();
+  const saveWrite = useSaveFlightPlan();
   const {control, handleSubmit, formState} = useForm({
     resolver: zodResolver(createFlightFormSchema(today)),
     defaultValues: {
@@ -55,7 +55,7 @@ export function FlightForm({plan, onSaved}: FlightFormProps): ReactNode {
   const {errors, isDirty} = formState;
   useDiscardConfirmation(isDirty);
   const submitForm = handleSubmit(validPlan =>
-    save.mutate(validPlan, {onSuccess: onSaved}),
+    saveWrite.mutate(validPlan, {onSuccess: onSaved}),
   );
 
   return (
@@ -122,7 +122,7 @@ export function FlightForm({plan, onSaved}: FlightFormProps): ReactNode {
       />
       <Button
         label={t('submit')}
-        isLoading={save.isPending}
+        isLoading={saveWrite.isPending}
         onPress={submitForm}
       />
     </>

@@ -8,10 +8,10 @@ import {advanceTime, enterText, pressControl, renderApp} from '../renderApp';
 describe('Calculation method', () => {
   beforeEach(() => renderApp(SETTINGS_SCENARIOS['settings-method']));
 
-  it('lists all 34 methods, with the suggestion first', () => {
+  it('lists all 36 methods, with the suggestion first', () => {
     const options = screen.getAllByRole('radio');
 
-    expect(options).toHaveLength(34);
+    expect(options).toHaveLength(36);
     expect(options[0]).toHaveAccessibleName(
       'North America (ISNA), Fajr 15° · Isha 15°',
     );

@@ -1,5 +1,5 @@
 import type {Page} from '@playwright/test';
-import {pressButton} from './weekActions';
+import {pressButton} from './appActions';
 
 interface FlightDetails {
   /** IATA codes, in either case. */
